@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { ACTION_TYPES } from '../actions/actionType';
+import type { Device } from './device';
+
+/** Each name is a file `assets/sounds/<name>.wav`. */
+export const SOUND_NAMES = [
+  ...ACTION_TYPES.map((type) => `alarm_${type}` as const),
+  'chime',
+] as const;
+export type SoundName = (typeof SOUND_NAMES)[number];
+
+export const noticeKindSchema = z.enum([
+  'start',
+  'need_help',
+  'now_safe',
+  'message',
+  'roll_call',
+  'still_open',
+  'mistake',
+  'end',
+]);
+export type NoticeKind = z.infer<typeof noticeKindSchema>;
+
+export const pushPayloadSchema = z.object({
+  kind: z.enum([...noticeKindSchema.options, 'test']),
+  isDrill: z.boolean(),
+  title: z.string(),
+  body: z.string(),
+  /** Null only for the notification test. */
+  eventId: z.string().nullable(),
+  /** Equal for a push and the listener update about the same occurrence, which sounds once. */
+  notificationId: z.string(),
+  /** A push replaces an earlier one with the same collapse id. */
+  collapseId: z.string(),
+  /** "silent" means no sound and no vibration. */
+  urgency: z.enum(['critical', 'normal', 'silent']),
+  sound: z.enum(SOUND_NAMES).nullable(),
+  ttlSeconds: z.number(),
+});
+export type PushPayload = z.infer<typeof pushPayloadSchema>;
+
+export interface DeviceSendResult {
+  device: Device;
+  /** Only "failed" is worth another attempt. */
+  status: 'accepted' | 'failed' | 'rejected' | 'unregistered' | 'not_configured';
+}
+
+export interface PushGateway {
+  register(accountId: string): Promise<void>;
+  unregister(): Promise<void>;
+  /** Returns a function that removes `handler`. */
+  onReceive(handler: (payload: PushPayload) => void): () => void;
+  /** Sends to those of the already loaded `devices` that belong to `accountIds`. */
+  send(
+    accountIds: readonly string[],
+    payload: PushPayload,
+    devices: readonly Device[],
+  ): Promise<DeviceSendResult[]>;
+}
+
+/** The half of the gateway that runs in the app. */
+export type PushReceiver = Omit<PushGateway, 'send'>;
+
+/** The half of the gateway that runs in Cloud Functions. */
+export type PushSender = Pick<PushGateway, 'send'>;

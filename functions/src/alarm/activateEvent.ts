@@ -1,0 +1,85 @@
+import {
+  canRealert,
+  COUNTDOWN_EXPIRY_MS,
+  COUNTDOWN_MS,
+  getStartResult,
+  type StartResult,
+} from '../../../domain/events/countdown';
+import { eventsCollection, type SafetyEvent } from '../../../domain/events/event';
+import type { ActivationResult } from '../../../domain/events/eventCallables';
+import type { CallerContext } from '../core/callable';
+import { isAlreadyExists, retryOnConflict } from '../core/conflicts';
+import type { Database, Versioned } from '../core/database';
+import type { ServerServices } from '../core/services';
+import { closeCountdown, requireStarter } from './countdown';
+import { eventLocksCollection, getEventLockId } from './eventLock';
+import { prepareAlarm } from './prepareAlarm';
+
+type StoredEvent = Versioned<SafetyEvent>;
+
+async function commitActivation(
+  services: ServerServices,
+  countdown: StoredEvent,
+): Promise<StartResult> {
+  const event = countdown.data;
+  const { batch, deliver } = await prepareAlarm(services, event, countdown);
+  if (!event.is_drill) {
+    batch.create(eventLocksCollection, { id: getEventLockId(event), event_id: event.id });
+  }
+  const [previousId] = event.changed_from_ids;
+  if (previousId) batch.update(eventsCollection, previousId, { changed_to_id: event.id });
+  await batch.commit();
+  await deliver();
+  return { status: 'activated', event_id: event.id };
+}
+
+async function findLockHolder(db: Database, event: SafetyEvent): Promise<StoredEvent | undefined> {
+  if (event.is_drill) return undefined;
+  const lock = await db.get(eventLocksCollection, getEventLockId(event));
+  if (!lock || lock.event_id === event.id) return undefined;
+  const holder = await db.getVersioned(eventsCollection, lock.event_id);
+  return holder?.data.state === 'active' ? holder : undefined;
+}
+
+async function mergeIntoActiveEvent(
+  services: ServerServices,
+  countdown: StoredEvent,
+  active: StoredEvent,
+): Promise<StartResult> {
+  if (!countdown.data.is_realert || !canRealert(active.data, services.getTime())) {
+    return closeCountdown(services.db.createBatch(), countdown, 'already_active', active.data.id);
+  }
+  const { batch, deliver } = await prepareAlarm(services, countdown.data, active);
+  const result = await closeCountdown(batch, countdown, 'realerted', active.data.id);
+  await deliver();
+  return result;
+}
+
+export function activateEvent(
+  context: CallerContext,
+  { event_id }: { event_id: string },
+): Promise<ActivationResult> {
+  const { db, caller, getTime } = context;
+  return retryOnConflict(async (): Promise<ActivationResult> => {
+    const countdown = await db.getVersioned(eventsCollection, event_id);
+    if (!countdown) return { status: 'not_found' };
+    const event = countdown.data;
+    requireStarter(caller, event);
+    if (event.state !== 'countdown') return getStartResult(event);
+
+    const elapsedMs = getTime() - event.created_at;
+    if (elapsedMs < COUNTDOWN_MS) {
+      return { status: 'too_early', remaining_ms: COUNTDOWN_MS - elapsedMs };
+    }
+    if (elapsedMs > COUNTDOWN_EXPIRY_MS) {
+      return closeCountdown(db.createBatch(), countdown, 'expired');
+    }
+    try {
+      return await commitActivation(context, countdown);
+    } catch (error) {
+      const holder = isAlreadyExists(error) && (await findLockHolder(db, event));
+      if (!holder) throw error;
+      return mergeIntoActiveEvent(context, countdown, holder);
+    }
+  });
+}

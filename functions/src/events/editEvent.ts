@@ -1,0 +1,62 @@
+import { isAdministrator } from '../../../domain/accounts/permissions';
+import { eventsCollection } from '../../../domain/events/event';
+import type { EventDetails } from '../../../domain/events/eventDetails';
+import { getAlarmKey } from '../../../domain/notifications/notice';
+import type { CallerContext } from '../core/callable';
+import { retryOnConflict } from '../core/conflicts';
+import { createAccessRefusal } from '../core/refusal';
+import { deliverNotification } from '../notifications/deliverNotification';
+import {
+  buildPendingNotification,
+  pendingNotificationsCollection,
+} from '../notifications/pendingNotification';
+import { loadEvent, requireActive } from './loadEvent';
+
+export function setDetails(
+  context: CallerContext,
+  { event_id, details }: { event_id: string; details: EventDetails },
+): Promise<void> {
+  const { db, caller } = context;
+  return retryOnConflict(async () => {
+    const { data: event, unchanged } = await loadEvent(context, event_id);
+    if (event.last_alarm_by !== caller.id && !isAdministrator(caller, event)) {
+      throw createAccessRefusal();
+    }
+    requireActive(event);
+    await db.createBatch().update(eventsCollection, event_id, { details }, unchanged).commit();
+  });
+}
+
+export function pinInstruction(
+  context: CallerContext,
+  { event_id, text }: { event_id: string; text: string | null },
+): Promise<void> {
+  const { db, caller, getTime } = context;
+  return retryOnConflict(async () => {
+    const { data: event, unchanged } = await loadEvent(context, event_id);
+    requireActive(event);
+    const changes = { pinned_text: text, pinned_by: caller.id, pinned_at: getTime() };
+    await db.createBatch().update(eventsCollection, event_id, changes, unchanged).commit();
+  });
+}
+
+export function flagMistake(
+  context: CallerContext,
+  { event_id }: { event_id: string },
+): Promise<void> {
+  const { db, caller, getTime } = context;
+  return retryOnConflict(async () => {
+    const { data: event, unchanged } = await loadEvent(context, event_id);
+    if (event.last_alarm_by !== caller.id) throw createAccessRefusal();
+    if (event.mistake_flagged_at !== null) return;
+    requireActive(event);
+    const notice = { kind: 'mistake', event, actorId: caller.id } as const;
+    const pending = buildPendingNotification(notice, getAlarmKey(event), getTime());
+    await db
+      .createBatch()
+      .update(eventsCollection, event_id, { mistake_flagged_at: getTime() }, unchanged)
+      .create(pendingNotificationsCollection, pending)
+      .commit();
+    await deliverNotification(context, pending, event);
+  });
+}
