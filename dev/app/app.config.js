@@ -1,0 +1,7 @@
+const path = require('node:path');
+const { getConfig } = require('expo/config');
+
+const { exp } = getConfig(path.resolve(__dirname, '../..'), { isPublicConfig: true });
+
+// The production config, with its asset paths re-based to this directory.
+module.exports = JSON.parse(JSON.stringify(exp).replaceAll('"./assets/', '"../../assets/'));

@@ -1,0 +1,1 @@
+export { getReactNativePersistence as createAuthPersistence } from 'firebase/auth';

@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../hooks/useTheme';
+
+interface Props extends PropsWithChildren {
+  label: string;
+  onClose: () => void;
+  justifyContent: 'center' | 'flex-end';
+  panelStyle: StyleProp<ViewStyle>;
+}
+
+/** A modal panel over a backdrop, kept above the keyboard. It is open while it is rendered. */
+export function Overlay({
+  label,
+  onClose,
+  justifyContent,
+  panelStyle,
+  children,
+}: Props): ReactNode {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const colors = { backgroundColor: theme.page, borderColor: theme.border };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, { backgroundColor: theme.backdrop }]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { justifyContent, paddingTop: insets.top + 24 }]}
+      >
+        <View style={[styles.panel, colors, panelStyle]}>{children}</View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  panel: { flexShrink: 1, borderWidth: 1, overflow: 'hidden' },
+});

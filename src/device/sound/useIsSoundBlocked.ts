@@ -1,0 +1,4 @@
+/** Phones play sound without a gesture. */
+export function useIsSoundBlocked(): boolean {
+  return false;
+}

@@ -1,0 +1,58 @@
+import { clamp } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ACTION_LABELS, type ActionType } from '../../../domain/actions/actionType';
+import { AppText } from '../../components/AppText';
+import { IconSquare } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { ACTION_CAPTIONS, ACTION_ICONS } from '../../config/actions';
+import { useTheme } from '../../hooks/useTheme';
+
+interface Props {
+  types: ActionType[];
+  onSelect: (type: ActionType) => void;
+}
+
+export function ActionGrid({ types, onSelect }: Props): ReactNode {
+  const theme = useTheme();
+  const { height } = useWindowDimensions();
+  // Three rows fill what the header, one banner and the tab bar leave.
+  const minHeight = clamp((height - 330) / 3, 104, 170);
+  return (
+    <View style={styles.grid}>
+      {types.map((type) => (
+        <Touchable
+          key={type}
+          aria-label={ACTION_LABELS[type]}
+          accessibilityHint={ACTION_CAPTIONS[type]}
+          onPress={() => onSelect(type)}
+          style={[styles.tile, { minHeight, backgroundColor: theme.actionFills[type] }]}
+        >
+          <IconSquare name={ACTION_ICONS[type]} tone="onFill" size={44} />
+          <View>
+            <AppText variant="title" tone="onFill">
+              {ACTION_LABELS[type]}
+            </AppText>
+            <AppText variant="caption" tone="onFill">
+              {ACTION_CAPTIONS[type]}
+            </AppText>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  // Two columns, or one when large text makes a label wider than half the screen.
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: 4,
+    minWidth: '48%',
+    maxWidth: '100%',
+    padding: 12,
+    borderRadius: 12,
+  },
+});

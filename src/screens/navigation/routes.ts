@@ -1,0 +1,37 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ActionType } from '../../../domain/actions/actionType';
+import type { EventDetails } from '../../../domain/events/eventDetails';
+
+export type TabRoutes = {
+  Actions: undefined;
+  Events: undefined;
+  RollCalls: undefined;
+  District: undefined;
+  Profile: undefined;
+};
+
+export type EventSegment = 'conversation' | 'accountability';
+
+export type StackRoutes = {
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  ConfirmAction: { schoolId: string; type: ActionType; changedFromId?: string };
+  Countdown: undefined;
+  EventDetail: {
+    eventId: string;
+    /** The segment to show and scroll to. */
+    segment?: EventSegment;
+    /** The details of the person's own start, which found this event already active. */
+    duplicateStart?: EventDetails;
+    wasCancelTooLate?: boolean;
+  };
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends StackRoutes {}
+  }
+}

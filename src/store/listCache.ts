@@ -1,0 +1,78 @@
+import { createSlice, type PayloadAction, type Reducer } from '@reduxjs/toolkit';
+import { orderBy } from 'es-toolkit';
+import { createTransform, type Transform } from 'redux-persist';
+import type { Backend } from '../api/backend';
+import type { Observer } from '../api/documents';
+import type { Unsubscribe } from '../services';
+import type { Listener } from './types';
+
+const DEFAULT_MAX_LIST_COUNT = 16;
+
+export interface CachedList<Row> {
+  rows: Row[];
+  /** When the server last delivered the list, on the device clock. */
+  syncedAt: number;
+}
+
+type Lists<Row> = Record<string, CachedList<Row>>;
+
+export interface ListCacheState<Row> {
+  lists: Lists<Row>;
+}
+
+interface ListCache<Row, Params> {
+  reducer: Reducer<ListCacheState<Row>>;
+  /** A listener that keeps `lists[listId]` equal to the server's result for `params`. */
+  createListener: (listId: string, params: Params) => Listener;
+}
+
+function sortNewestFirst<Row>(lists: Lists<Row>): [string, CachedList<Row>][] {
+  return orderBy(Object.entries(lists), [([, list]) => list.syncedAt], ['desc']);
+}
+
+/** A slice that holds the most recently delivered results of one query, such as one per event. */
+export function createListCache<Row, Params>(
+  name: string,
+  listen: (backend: Backend, params: Params, observer: Observer<Row[]>) => Unsubscribe,
+  maxListCount: number = DEFAULT_MAX_LIST_COUNT,
+): ListCache<Row, Params> {
+  const initialState: ListCacheState<unknown> = { lists: {} };
+  const { reducer, actions } = createSlice({
+    name,
+    initialState,
+    reducers: {
+      listReceived(state, { payload }: PayloadAction<{ listId: string; list: CachedList<Row> }>) {
+        state.lists[payload.listId] = payload.list;
+        for (const [listId] of sortNewestFirst(state.lists).slice(maxListCount)) {
+          delete state.lists[listId];
+        }
+      },
+    },
+  });
+  return {
+    reducer: reducer as Reducer<ListCacheState<Row>>,
+    createListener: (listId, params) => ({
+      key: `${name}/${JSON.stringify(params)}`,
+      start: (dispatch, _getState, { backend, getTime }) =>
+        listen(backend, params, {
+          onData: (rows) =>
+            dispatch(actions.listReceived({ listId, list: { rows, syncedAt: getTime() } })),
+        }),
+    }),
+  };
+}
+
+/** Persists the newest lists that fit in `maxLength` characters. A list is stored whole or not at all. */
+export function limitCacheSize(maxLength: number): Transform<Lists<unknown>, Lists<unknown>> {
+  function dropExcessLists(lists: Lists<unknown>): Lists<unknown> {
+    const keptLists: Lists<unknown> = {};
+    let totalLength = 0;
+    for (const [listId, list] of sortNewestFirst(lists)) {
+      totalLength += JSON.stringify(list).length;
+      if (totalLength > maxLength) break;
+      keptLists[listId] = list;
+    }
+    return keptLists;
+  }
+  return createTransform(dropExcessLists, null, { whitelist: ['lists'] });
+}

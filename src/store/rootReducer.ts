@@ -1,0 +1,77 @@
+import { combineReducers, isAnyOf, type Reducer, type UnknownAction } from '@reduxjs/toolkit';
+import { mapValues } from 'es-toolkit';
+import { persistReducer, type PersistConfig } from 'redux-persist';
+import type { KeyValueStorage } from '../services';
+import { limitCacheSize } from './listCache';
+import { alertsSlice } from './slices/alertsSlice';
+import { connectionSlice } from './slices/connectionSlice';
+import { directorySlice } from './slices/directorySlice';
+import { activeEventsSlice, recentEventsCache } from './slices/eventsSlice';
+import { openEventsSlice } from './slices/openEventsSlice';
+import { preferencesSlice } from './slices/preferencesSlice';
+import { actionSettingsCache, schoolsCache } from './slices/schoolsSlice';
+import { accessChanged, sessionExpired, sessionSlice, signedOut } from './slices/sessionSlice';
+import { startSlice } from './slices/startSlice';
+
+/** The version of the persisted state. Raising it requires a migration from every earlier one. */
+const STORAGE_VERSION = 1;
+
+type SliceStorage = Pick<PersistConfig<object>, 'whitelist' | 'transforms' | 'throttle'> & {
+  shouldReset: (action: UnknownAction) => boolean;
+};
+
+/** The person's own work, which survives an expired session. */
+const OWN_DATA: SliceStorage = { shouldReset: signedOut.match };
+
+/** Copies of server data, which are dropped when the account may no longer read them. */
+const SERVER_DATA: SliceStorage = {
+  shouldReset: isAnyOf(signedOut, sessionExpired, accessChanged),
+};
+
+/** AsyncStorage on Android holds 2 MB an entry and 6 MB in all, so the limits add up to less. */
+function createCacheStorage(maxKilobytes: number): SliceStorage {
+  return { ...SERVER_DATA, transforms: [limitCacheSize(maxKilobytes * 1000)], throttle: 200 };
+}
+
+const reducers = {
+  session: sessionSlice.reducer,
+  preferences: preferencesSlice.reducer,
+  connection: connectionSlice.reducer,
+  alerts: alertsSlice.reducer,
+  start: startSlice.reducer,
+  directory: directorySlice.reducer,
+  schools: schoolsCache.reducer,
+  actionSettings: actionSettingsCache.reducer,
+  activeEvents: activeEventsSlice.reducer,
+  recentEvents: recentEventsCache.reducer,
+  openEvents: openEventsSlice.reducer,
+};
+
+export type RootState = { [Name in keyof typeof reducers]: ReturnType<(typeof reducers)[Name]> };
+
+const SLICE_STORAGE: Record<keyof RootState, SliceStorage> = {
+  session: OWN_DATA,
+  preferences: OWN_DATA,
+  connection: { shouldReset: () => false, whitelist: ['clockOffsetMs'] },
+  alerts: OWN_DATA,
+  start: { ...OWN_DATA, whitelist: ['pending'] },
+  directory: SERVER_DATA,
+  schools: createCacheStorage(200),
+  actionSettings: createCacheStorage(200),
+  activeEvents: SERVER_DATA,
+  recentEvents: createCacheStorage(300),
+  openEvents: { ...SERVER_DATA, whitelist: [] },
+};
+
+/** Each slice has its own storage key, so a large cache cannot take the outbox down with it. */
+export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> {
+  const persistedReducers = mapValues(SLICE_STORAGE, ({ shouldReset, ...options }, key) => {
+    const reducer = reducers[key] as Reducer<object>;
+    // With a timeout, redux-persist answers a slow read by overwriting the stored state.
+    const config = { ...options, key, storage, version: STORAGE_VERSION, timeout: 0 };
+    return persistReducer<object, UnknownAction>(config, (state, action) =>
+      reducer(shouldReset(action) ? undefined : state, action),
+    );
+  });
+  return combineReducers(persistedReducers as unknown as typeof reducers);
+}
