@@ -1,0 +1,1 @@
+export { startWebStack as default } from '../../support/webApp';

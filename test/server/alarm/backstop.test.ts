@@ -1,0 +1,72 @@
+import { expect, test, vi } from 'vitest';
+import { eventsCallable } from '../../../domain/events/eventCallables';
+import { LEASE_MS } from '../../../functions/src/notifications/pendingNotification';
+import {
+  resumeNotification,
+  watchNotification,
+} from '../../../functions/src/notifications/resumeNotification';
+import { createTestSchool } from '../../support/testSchool';
+import { createTestServer } from '../../support/testServer';
+import { completeStart } from '../support/starts';
+
+vi.mock('firebase-functions/logger');
+
+/** Starts a Lockdown whose first send is replaced by `firstSend`. */
+async function startWithFaultySend(
+  firstSend = () => Promise.reject(new Error('Instance crashed.')),
+) {
+  const server = await createTestServer();
+  const people = await createTestSchool(server.db);
+  vi.spyOn(server.services.push, 'send').mockImplementationOnce(firstSend);
+  const { event_id } = await completeStart(server, people.teacher);
+  return { server, ...people, event_id, notificationId: `start_${event_id}_1` };
+}
+
+test('a failure between commit and send still alerts everyone once', async () => {
+  const { server, colleague, principal, director, notificationId } = await startWithFaultySend();
+  server.advanceTime(LEASE_MS);
+
+  await Promise.all([1, 2, 3].map(() => watchNotification(server.services, notificationId)));
+
+  for (const account of [colleague, principal, director]) {
+    expect(server.getPushes(account)).toMatchObject([
+      { kind: 'start', collapseId: notificationId },
+    ]);
+  }
+});
+
+test('nothing is resent while the first sender holds the lease', async () => {
+  const { server, notificationId } = await startWithFaultySend();
+  server.advanceTime(LEASE_MS - 1);
+
+  await resumeNotification(server.services, notificationId);
+
+  expect(server.sentPushes).toEqual([]);
+});
+
+test('only the devices that failed are retried', async () => {
+  const { server, principal, notificationId } = await startWithFaultySend(
+    async (accountIds, _payload, devices) =>
+      devices
+        .filter((device) => accountIds.includes(device.account_id))
+        .map((device) => ({
+          device,
+          status: device.role === 'school_admin' ? 'failed' : 'accepted',
+        })),
+  );
+  server.advanceTime(LEASE_MS);
+
+  await watchNotification(server.services, notificationId);
+
+  expect(server.sentPushes).toMatchObject([{ accountId: principal.id }]);
+});
+
+test('an unsent alarm is dropped once its event has ended', async () => {
+  const { server, colleague, principal, event_id, notificationId } = await startWithFaultySend();
+  await server.call(principal, eventsCallable, 'end', { event_id, outcome: 'resolved' });
+  server.advanceTime(LEASE_MS);
+
+  await watchNotification(server.services, notificationId);
+
+  expect(server.getPushes(colleague)).toMatchObject([{ kind: 'end' }]);
+});
