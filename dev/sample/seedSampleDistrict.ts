@@ -5,6 +5,7 @@ import type { School } from '../../domain/schools/school';
 import type { ServerServices } from '../../functions/src/core/services';
 import { DistrictBuilder } from './districtBuilder';
 import { SAMPLE_PEOPLE, type SampleSchoolKey } from './samplePeople';
+import { seedHistory } from './seedHistory';
 
 const SCHOOLS = {
   elementary: { name: 'Cedar Ridge Elementary', grades: ['3', '2', '4', '1'], firstRoom: 15 },
@@ -52,9 +53,10 @@ async function seedSchool(district: DistrictBuilder, schoolKey: SampleSchoolKey)
   }
 }
 
-export async function seedSampleDistrict({ db }: ServerServices): Promise<void> {
-  const district = await DistrictBuilder.create(db, { id: 'aldervalley' });
+export async function seedSampleDistrict(services: ServerServices): Promise<void> {
+  const district = await DistrictBuilder.create(services.db, { id: 'aldervalley' });
   await seedSchool(district, 'elementary');
   await seedSchool(district, 'middle');
   await addSamplePeople(district, null, null);
+  await seedHistory(services, district);
 }

@@ -1,22 +1,26 @@
-import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
+import { onSchedule } from 'firebase-functions/scheduler';
 import { createAlarmFunction } from './alarm/alarmFunction';
-import type { Callable } from './core/callable';
-import type { ServerServices } from './core/services';
+import type { CloudFunctions, ServerServices } from './core/services';
 import { createCreationTrigger, type Trigger } from './core/trigger';
+import { createDistrictFunctions } from './district/districtFunctions';
 import { createEventsFunction } from './events/eventsFunction';
 import { pendingNotificationsCollection } from './notifications/pendingNotification';
 import { watchNotification } from './notifications/resumeNotification';
+import { createPushFunctions } from './push/pushFunctions';
+import { createReportFunctions } from './reports/reportFunctions';
+import { createRosterImportFunctions } from './rosterImport/rosterImportFunctions';
 import { createSessionFunction } from './session/sessionFunction';
 import { runSweep } from './sweep/runSweep';
 
-/** Every Cloud Function by name. A callable's name is that of its contract. */
-export function createFunctions(
-  services: ServerServices,
-): Record<string, Callable | Trigger | ScheduleFunction> {
+export function createFunctions(services: ServerServices): CloudFunctions {
   return {
     session: createSessionFunction(services),
     alarm: createAlarmFunction(services),
     events: createEventsFunction(services),
+    ...createDistrictFunctions(services),
+    ...createRosterImportFunctions(services),
+    ...createReportFunctions(services),
+    ...createPushFunctions(services),
     onNotificationCreated: createCreationTrigger(pendingNotificationsCollection, ({ id }) =>
       watchNotification(services, id),
     ),

@@ -4,9 +4,11 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN } from '../../config/layout';
 import { useTheme } from '../../hooks/useTheme';
+import { NotificationWarning } from '../NotificationWarning';
 import { EventBanner } from './EventBanner';
 import { OfflineBanner } from './OfflineBanner';
 import { SoundPrompt } from './SoundPrompt';
+import { useIsTab } from './useIsTab';
 
 /** The `contentContainerStyle` of a screen's scroll view or list. */
 export const SCREEN_CONTENT: ViewStyle = { ...CONTENT_COLUMN, gap: 10, padding: 14 };
@@ -19,6 +21,7 @@ interface Props extends PropsWithChildren {
 
 /** The frame of every signed-in screen: the header, the banners and then `children`. */
 export function Screen({ header, eventId, children }: Props): ReactNode {
+  const isTab = useIsTab();
   return (
     <View style={[styles.screen, { backgroundColor: useTheme().page }]}>
       {header}
@@ -26,6 +29,7 @@ export function Screen({ header, eventId, children }: Props): ReactNode {
         <EventBanner excludedEventId={eventId} />
         <OfflineBanner />
         <SoundPrompt />
+        {isTab && <NotificationWarning />}
       </View>
       {children}
     </View>

@@ -7,17 +7,17 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
+import { useIsTab } from './useIsTab';
 
 interface Props {
   title: string;
   subtitle?: string;
-  /** A tab has no back button. */
-  isTab?: boolean;
   /** A HeaderPill or a HeaderButton. */
   right?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, isTab, right }: Props): ReactNode {
+export function ScreenHeader({ title, subtitle, right }: Props): ReactNode {
+  const isTab = useIsTab();
   const theme = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();

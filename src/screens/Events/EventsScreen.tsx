@@ -29,7 +29,7 @@ export function EventsScreen(): ReactNode {
   ].filter((section) => section.data.length > 0);
 
   return (
-    <Screen header={<ScreenHeader title="Events" subtitle="Active and the last 30 days" isTab />}>
+    <Screen header={<ScreenHeader title="Events" subtitle="Active and the last 30 days" />}>
       <SectionList
         sections={sections}
         stickySectionHeadersEnabled={false}

@@ -12,7 +12,7 @@ export function ProfileScreen(): ReactNode {
   const account = useAccount();
   const school = useSchool(account.school_id);
   return (
-    <Screen header={<ScreenHeader title="Profile" isTab />}>
+    <Screen header={<ScreenHeader title="Profile" />}>
       <ScreenScroll>
         <Card>
           <AppText variant="title">{account.display_name}</AppText>

@@ -8,7 +8,12 @@ import { useAppSelector } from '../../store/hooks';
 import { selectActiveEvents } from '../../store/slices/eventsSlice';
 import { ConfirmActionScreen } from '../Actions/ConfirmAction/ConfirmActionScreen';
 import { CountdownScreen } from '../Actions/Countdown/CountdownScreen';
+import { districtScreens } from '../District/districtScreens';
 import { EventDetailScreen } from '../Events/EventDetail/EventDetailScreen';
+import { importScreens } from '../Import/importScreens';
+import { profileScreens } from '../Profile/profileScreens';
+import { readinessScreens } from '../Readiness/readinessScreens';
+import { reportScreens } from '../Reports/reportScreens';
 import { HomeTabs } from './HomeTabs';
 import { Stack } from './stack';
 
@@ -40,6 +45,11 @@ export function SignedInNavigator(): ReactNode {
           options={{ gestureEnabled: false, animation: 'none' }}
         />
         <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+        {reportScreens}
+        {readinessScreens}
+        {districtScreens}
+        {importScreens}
+        {profileScreens}
       </Stack.Navigator>
     </NavigationContainer>
   );

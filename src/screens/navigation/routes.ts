@@ -2,6 +2,11 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ActionType } from '../../../domain/actions/actionType';
 import type { EventDetails } from '../../../domain/events/eventDetails';
+import type { DistrictRoutes } from '../District/districtScreens';
+import type { ImportRoutes } from '../Import/importScreens';
+import type { ProfileRoutes } from '../Profile/profileScreens';
+import type { ReadinessRoutes } from '../Readiness/readinessScreens';
+import type { ReportRoutes } from '../Reports/reportScreens';
 
 export type TabRoutes = {
   Actions: undefined;
@@ -13,7 +18,7 @@ export type TabRoutes = {
 
 export type EventSegment = 'conversation' | 'accountability';
 
-export type StackRoutes = {
+type AlarmRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   ConfirmAction: { schoolId: string; type: ActionType; changedFromId?: string };
   Countdown: undefined;
@@ -26,6 +31,13 @@ export type StackRoutes = {
     wasCancelTooLate?: boolean;
   };
 };
+
+export type StackRoutes = AlarmRoutes &
+  DistrictRoutes &
+  ImportRoutes &
+  ProfileRoutes &
+  ReadinessRoutes &
+  ReportRoutes;
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 

@@ -1,0 +1,1 @@
+export async function runCreateCommand(_args: string[]): Promise<void> {}

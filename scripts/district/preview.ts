@@ -1,0 +1,1 @@
+export async function runPreviewCommand(_args: string[]): Promise<void> {}

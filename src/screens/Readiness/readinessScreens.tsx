@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export type ReadinessRoutes = { Readiness: undefined };
+
+export const readinessScreens: ReactNode = null;
