@@ -1,6 +1,12 @@
+import { timeZonesNames } from '@vvo/tzdb';
 import { z } from 'zod';
 import { defineCollection } from '../collection';
 import { timestampSchema } from '../fields';
+
+/** An IANA timezone name, such as "America/Chicago". */
+export const timezoneSchema = z
+  .string()
+  .refine((name) => (timeZonesNames as string[]).includes(name), 'Choose a timezone.');
 
 export const districtSchema = z.object({
   id: z.string(),
