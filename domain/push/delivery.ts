@@ -1,15 +1,21 @@
 import { z } from 'zod';
 import { defineCollection } from '../collection';
 import { schoolDocumentSchema, timestampSchema } from '../fields';
+import { formatTime } from '../time';
 
-/** The accounts for which a push channel accepted an event's alarm. Its id is the event's id. */
-export const eventDeliverySchema = schoolDocumentSchema.extend({
-  account_ids: z.array(z.string()),
+/** What became of an event's alarm, as lists of account ids. Its id is the event's id. */
+const eventDeliverySchema = schoolDocumentSchema.extend({
+  /** A push channel accepted the alarm for a device of theirs that allows alerts. */
+  sent_ids: z.array(z.string()).default([]),
+  /** They had a registered device. */
+  registered_ids: z.array(z.string()),
+  /** They had a device that allows alerts. */
+  alerts_allowed_ids: z.array(z.string()),
 });
 export type EventDelivery = z.infer<typeof eventDeliverySchema>;
 
-/** When an account's app first showed an event. Its id is `${event_id}_${account_id}`. */
-export const receiptSchema = schoolDocumentSchema.extend({
+/** When an account's app first showed an event. */
+const receiptSchema = schoolDocumentSchema.extend({
   event_id: z.string(),
   account_id: z.string(),
   seen_at: timestampSchema,
@@ -18,3 +24,17 @@ export type Receipt = z.infer<typeof receiptSchema>;
 
 export const eventDeliveriesCollection = defineCollection('eventDeliveries', eventDeliverySchema);
 export const receiptsCollection = defineCollection('receipts', receiptSchema);
+
+/** The most that is known about whether an alarm reached an account. */
+export function describeReach(
+  accountId: string,
+  receipt: Receipt | undefined,
+  delivery: EventDelivery | undefined,
+  timezone: string,
+): string {
+  if (receipt) return `Seen at ${formatTime(receipt.seen_at, timezone)}`;
+  if (!delivery) return 'Not seen yet';
+  if (delivery.sent_ids.includes(accountId)) return 'Sent to their phone';
+  if (delivery.alerts_allowed_ids.includes(accountId)) return 'Not sent to their phone';
+  return delivery.registered_ids.includes(accountId) ? 'Alerts off' : 'No phone';
+}

@@ -11,9 +11,9 @@ import type { CallerContext } from '../core/callable';
 import { isAlreadyExists, retryOnConflict } from '../core/conflicts';
 import type { Database, Versioned } from '../core/database';
 import type { ServerServices } from '../core/services';
-import { closeCountdown, requireStarter } from './countdown';
+import { closeCountdown, requireStarter, writeCancellation } from './countdown';
 import { eventLocksCollection, getEventLockId } from './eventLock';
-import { prepareAlarm } from './prepareAlarm';
+import { raiseAlarm } from './raiseAlarm';
 
 type StoredEvent = Versioned<SafetyEvent>;
 
@@ -22,14 +22,13 @@ async function commitActivation(
   countdown: StoredEvent,
 ): Promise<StartResult> {
   const event = countdown.data;
-  const { batch, deliver } = await prepareAlarm(services, event, countdown);
+  const batch = services.db.createBatch();
   if (!event.is_drill) {
     batch.create(eventLocksCollection, { id: getEventLockId(event), event_id: event.id });
   }
   const [previousId] = event.changed_from_ids;
   if (previousId) batch.update(eventsCollection, previousId, { changed_to_id: event.id });
-  await batch.commit();
-  await deliver();
+  await raiseAlarm(services, batch, event, countdown);
   return { status: 'activated', event_id: event.id };
 }
 
@@ -47,11 +46,11 @@ async function mergeIntoActiveEvent(
   active: StoredEvent,
 ): Promise<StartResult> {
   if (!countdown.data.is_realert || !canRealert(active.data, services.getTime())) {
-    return closeCountdown(services.db.createBatch(), countdown, 'already_active', active.data.id);
+    return closeCountdown(services.db, countdown, 'already_active', active.data.id);
   }
-  const { batch, deliver } = await prepareAlarm(services, countdown.data, active);
-  const result = await closeCountdown(batch, countdown, 'realerted', active.data.id);
-  await deliver();
+  const batch = services.db.createBatch();
+  const result = writeCancellation(batch, countdown, 'realerted', active.data.id);
+  await raiseAlarm(services, batch, countdown.data, active);
   return result;
 }
 
@@ -72,7 +71,7 @@ export function activateEvent(
       return { status: 'too_early', remaining_ms: COUNTDOWN_MS - elapsedMs };
     }
     if (elapsedMs > COUNTDOWN_EXPIRY_MS) {
-      return closeCountdown(db.createBatch(), countdown, 'expired');
+      return closeCountdown(db, countdown, 'expired');
     }
     try {
       return await commitActivation(context, countdown);

@@ -15,7 +15,7 @@ import { eventsCollection, type SafetyEvent } from '../../../domain/events/event
 import { schoolsCollection } from '../../../domain/schools/school';
 import type { CallerContext } from '../core/callable';
 import { retryOnConflict } from '../core/conflicts';
-import type { Batch, Versioned } from '../core/database';
+import type { Batch, Database, Versioned } from '../core/database';
 import { createAccessRefusal, createRefusal, requireInScope } from '../core/refusal';
 
 /** Keeps the listener for a chain's help calls within Firestore's limit for an `in` filter. */
@@ -25,16 +25,27 @@ export function requireStarter(caller: Account, event: SafetyEvent): void {
   if (requireInScope(caller, event).started_by !== caller.id) throw createAccessRefusal();
 }
 
-/** Stores `countdown` as cancelled, together with the writes already in `batch`. */
-export async function closeCountdown(
+export function writeCancellation(
   batch: Batch,
   countdown: Versioned<SafetyEvent>,
   cancel_reason: SafetyEvent['cancel_reason'],
-  merged_into_id: string | null = null,
-): Promise<StartResult> {
+  merged_into_id: string | null,
+): StartResult {
   const changes = { state: 'cancelled', cancel_reason, merged_into_id } as const;
-  await batch.update(eventsCollection, countdown.data.id, changes, countdown.unchanged).commit();
+  batch.update(eventsCollection, countdown.data.id, changes, countdown.unchanged);
   return getStartResult({ ...countdown.data, ...changes });
+}
+
+export async function closeCountdown(
+  db: Database,
+  countdown: Versioned<SafetyEvent>,
+  reason: SafetyEvent['cancel_reason'],
+  mergedIntoId: string | null = null,
+): Promise<StartResult> {
+  const batch = db.createBatch();
+  const result = writeCancellation(batch, countdown, reason, mergedIntoId);
+  await batch.commit();
+  return result;
 }
 
 async function buildCountdown(
@@ -95,7 +106,7 @@ export function cancelCountdown(
     if (existing) {
       requireStarter(caller, existing.data);
       if (existing.data.state !== 'countdown') return getStartResult(existing.data);
-      return closeCountdown(db.createBatch(), existing, 'cancelled');
+      return closeCountdown(db, existing, 'cancelled');
     }
     const countdown = await buildCountdown(context, request, getTime());
     const event: SafetyEvent = { ...countdown, state: 'cancelled', cancel_reason: 'cancelled' };

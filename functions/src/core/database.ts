@@ -141,6 +141,17 @@ export class Database {
     return (await this.getVersioned(collection, id))?.data;
   }
 
+  /** One result for each of `ids`, in the same order. */
+  async getMany<Doc extends Identified>(
+    collection: Collection<Doc>,
+    ids: readonly string[],
+  ): Promise<(Doc | undefined)[]> {
+    if (ids.length === 0) return [];
+    const documents = this.getCollection(collection);
+    const snapshots = await this.firestore.getAll(...ids.map((id) => documents.doc(id)));
+    return snapshots.map((snapshot) => snapshot.data() as Doc | undefined);
+  }
+
   async getVersioned<Doc extends Identified>(
     collection: Collection<Doc>,
     id: string,

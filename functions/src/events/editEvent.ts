@@ -5,11 +5,7 @@ import { getAlarmKey } from '../../../domain/notifications/notice';
 import type { CallerContext } from '../core/callable';
 import { retryOnConflict } from '../core/conflicts';
 import { createAccessRefusal } from '../core/refusal';
-import { deliverNotification } from '../notifications/deliverNotification';
-import {
-  buildPendingNotification,
-  pendingNotificationsCollection,
-} from '../notifications/pendingNotification';
+import { commitAndNotify } from '../notifications/notify';
 import { loadEvent, requireActive } from './loadEvent';
 
 export function setDetails(
@@ -51,12 +47,8 @@ export function flagMistake(
     if (event.mistake_flagged_at !== null) return;
     requireActive(event);
     const notice = { kind: 'mistake', event, actorId: caller.id } as const;
-    const pending = buildPendingNotification(notice, getAlarmKey(event), getTime());
-    await db
-      .createBatch()
-      .update(eventsCollection, event_id, { mistake_flagged_at: getTime() }, unchanged)
-      .create(pendingNotificationsCollection, pending)
-      .commit();
-    await deliverNotification(context, pending, event);
+    const batch = db.createBatch();
+    batch.update(eventsCollection, event_id, { mistake_flagged_at: getTime() }, unchanged);
+    await commitAndNotify(context, batch, notice, getAlarmKey(event));
   });
 }

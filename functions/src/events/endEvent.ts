@@ -3,11 +3,7 @@ import { eventLocksCollection, getEventLockId } from '../alarm/eventLock';
 import type { CallerContext } from '../core/callable';
 import { retryOnConflict } from '../core/conflicts';
 import { createRefusal } from '../core/refusal';
-import { deliverNotification } from '../notifications/deliverNotification';
-import {
-  buildPendingNotification,
-  pendingNotificationsCollection,
-} from '../notifications/pendingNotification';
+import { commitAndNotify } from '../notifications/notify';
 import { loadEvent, requireActive } from './loadEvent';
 
 export function endEvent(
@@ -24,14 +20,9 @@ export function endEvent(
     }
     const changes = { state: 'ended', ended_at: getTime(), ended_by: caller.id, outcome } as const;
     const event = { ...data, ...changes };
-    const notice = { kind: 'end', event, actorId: caller.id } as const;
-    const pending = buildPendingNotification(notice, event.id, getTime());
-
     const batch = db.createBatch();
     batch.update(eventsCollection, event.id, changes, unchanged);
-    batch.create(pendingNotificationsCollection, pending);
     if (!event.is_drill) batch.delete(eventLocksCollection, getEventLockId(event));
-    await batch.commit();
-    await deliverNotification(context, pending, event);
+    await commitAndNotify(context, batch, { kind: 'end', event, actorId: caller.id }, event.id);
   });
 }

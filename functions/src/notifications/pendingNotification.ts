@@ -30,10 +30,7 @@ export const pendingNotificationsCollection = defineCollection(
   pendingNotificationSchema,
 );
 
-/**
- * A notification leased to its creator. Create it in the same batch as the change that it
- * announces, then pass it to deliverNotification. `key` identifies the occurrence.
- */
+/** A new notification of the occurrence `key`, leased to its creator. */
 export function buildPendingNotification(
   { kind, event, actorId, recipientIds = null }: Notice,
   key: string,

@@ -4,11 +4,8 @@ import { getReminderKey } from '../../../domain/notifications/reminder';
 import { closeCountdown } from '../alarm/countdown';
 import { retryOnConflict } from '../core/conflicts';
 import type { ServerServices } from '../core/services';
-import { notifyOnce } from '../notifications/deliverNotification';
-import {
-  buildPendingNotification,
-  pendingNotificationsCollection,
-} from '../notifications/pendingNotification';
+import { notifyOnce } from '../notifications/notify';
+import { pendingNotificationsCollection } from '../notifications/pendingNotification';
 import { resumeNotification } from '../notifications/resumeNotification';
 
 async function expireCountdown({ db, getTime }: ServerServices, event: SafetyEvent): Promise<void> {
@@ -16,16 +13,13 @@ async function expireCountdown({ db, getTime }: ServerServices, event: SafetyEve
   await retryOnConflict(async () => {
     const stored = await db.getVersioned(eventsCollection, event.id);
     if (stored?.data.state !== 'countdown') return;
-    await closeCountdown(db.createBatch(), stored, 'expired');
+    await closeCountdown(db, stored, 'expired');
   });
 }
 
 async function sendReminder(services: ServerServices, event: SafetyEvent): Promise<void> {
-  const now = services.getTime();
-  const key = getReminderKey(event, now);
-  if (key === null) return;
-  const notice = { kind: 'still_open', event, actorId: null } as const;
-  await notifyOnce(services, buildPendingNotification(notice, key, now), event);
+  const key = getReminderKey(event, services.getTime());
+  if (key !== null) await notifyOnce(services, { kind: 'still_open', event, actorId: null }, key);
 }
 
 /** Cancels abandoned countdowns, reminds administrators of open events and resumes lapsed sends. */

@@ -1,21 +1,10 @@
 import { eventsCollection, type SafetyEvent } from '../../../domain/events/event';
-import { createAssistanceCall } from '../../../domain/help/assistanceCall';
-import { helpCallsCollection } from '../../../domain/help/helpCall';
+import { createHelpCall, helpCallsCollection } from '../../../domain/help/helpCall';
 import { getAlarmKey } from '../../../domain/notifications/notice';
 import { devicesCollection, isDeviceDormant } from '../../../domain/push/device';
 import type { Batch, Versioned } from '../core/database';
 import type { ServerServices } from '../core/services';
-import { deliverNotification } from '../notifications/deliverNotification';
-import {
-  buildPendingNotification,
-  pendingNotificationsCollection,
-} from '../notifications/pendingNotification';
-
-interface PreparedAlarm {
-  batch: Batch;
-  /** Sends the pushes. Call it after `batch` is committed. */
-  deliver: () => Promise<void>;
-}
+import { commitAndNotify } from '../notifications/notify';
 
 /** An Assistance goes to the response team only if a member other than the starter can be reached. */
 async function chooseAudience(
@@ -35,14 +24,15 @@ async function chooseAudience(
 }
 
 /**
- * Builds the writes with which the countdown `start` raises the alarm of `target`: its own event
- * on activation, or the already active event on a re-alert.
+ * Commits `batch` with the alarm that the countdown `start` raises in `target`: its own event on
+ * activation, or the already active event on a re-alert.
  */
-export async function prepareAlarm(
+export async function raiseAlarm(
   services: ServerServices,
+  batch: Batch,
   start: SafetyEvent,
   target: Versioned<SafetyEvent>,
-): Promise<PreparedAlarm> {
+): Promise<void> {
   const now = services.getTime();
   const changes = {
     state: 'active',
@@ -51,19 +41,25 @@ export async function prepareAlarm(
     alarm_count: target.data.alarm_count + 1,
     last_alarm_at: now,
     last_alarm_by: start.started_by,
-    // The details and the mistake flag of an earlier alarm would mislead in this one.
+    // The details, instruction and mistake flag of an earlier alarm would mislead in this one.
     details: start.details,
+    pinned_text: null,
     mistake_flagged_at: null,
   } as const;
   const event = { ...target.data, ...changes };
-  const notice = { kind: 'start', event, actorId: start.started_by } as const;
-  const pending = buildPendingNotification(notice, getAlarmKey(event), now);
-
-  const batch = services.db.createBatch();
   batch.update(eventsCollection, event.id, changes, target.unchanged);
-  batch.create(pendingNotificationsCollection, pending);
+
   if (event.type === 'assistance') {
-    batch.set(helpCallsCollection, createAssistanceCall(start, event.id, now));
+    const call = createHelpCall(event, {
+      id: start.id,
+      caller_id: start.started_by,
+      source: 'start',
+      note: start.details.reason,
+      location: start.details.location,
+      created_at: now,
+    });
+    batch.set(helpCallsCollection, call);
   }
-  return { batch, deliver: () => deliverNotification(services, pending, event) };
+  const notice = { kind: 'start', event, actorId: start.started_by } as const;
+  await commitAndNotify(services, batch, notice, getAlarmKey(event));
 }

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { defineCollection } from '../collection';
+import { schoolDocumentSchema, timestampSchema } from '../fields';
+
+const staffStatusSchema = schoolDocumentSchema.extend({
+  event_id: z.string(),
+  account_id: z.string(),
+  status: z.enum(['safe', 'need_help']),
+  note: z.string().nullable(),
+  location: z.string().nullable(),
+  /** Identifies this choice, so that a resend can tell that it is already stored. */
+  client_id: z.string(),
+  /** Identifies one call for help across edits of its note and location; null when safe. */
+  call_id: z.string().nullable(),
+  /** The app installation that wrote the row. */
+  installation_id: z.string(),
+  revision: z.number(),
+  first_responded_at: timestampSchema,
+  updated_at: timestampSchema,
+});
+export type StaffStatus = z.infer<typeof staffStatusSchema>;
+export type StatusChoice = Pick<StaffStatus, 'status' | 'note' | 'location' | 'call_id'>;
+
+export const staffStatusCollection = defineCollection('staffStatus', staffStatusSchema);
+
+/** The id of an account's status row or receipt in an event. */
+export function getEventAccountId(eventId: string, accountId: string): string {
+  return `${eventId}_${accountId}`;
+}
