@@ -51,7 +51,9 @@ export function createRelayPushReceiver(
     async unregister() {
       polling?.abort();
       polling = null;
-      if (deviceId) await deleteDevice(backend, deviceId);
+      const registeredId = deviceId;
+      deviceId = null;
+      if (registeredId) await deleteDevice(backend, registeredId);
     },
     onReceive(handler) {
       handlers.add(handler);

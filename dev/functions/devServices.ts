@@ -30,6 +30,7 @@ export function createDevServices(ports: Ports): ServerServices {
         return acceptAllDevices(accountIds, devices);
       },
     },
+    isPushConfigured: () => true,
     getTime: Date.now,
   };
 }

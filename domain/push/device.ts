@@ -13,10 +13,18 @@ const recipientSchema = z.object({
 });
 export type Recipient = z.infer<typeof recipientSchema>;
 
+export const DEVICE_PLATFORMS = ['ios', 'android'] as const;
+export type DevicePlatform = (typeof DEVICE_PLATFORMS)[number];
+
+export const PLATFORM_LABELS: Record<DevicePlatform, string> = {
+  ios: 'iPhone',
+  android: 'Android phone',
+};
+
 export const deviceSchema = recipientSchema.extend({
   id: z.string(),
   push_token: z.string(),
-  platform: z.enum(['ios', 'android']),
+  platform: z.enum(DEVICE_PLATFORMS),
   app_version: z.string(),
   alerts_allowed: z.boolean(),
   /** Critical alerts on iOS; Do Not Disturb override on Android. */
@@ -24,6 +32,13 @@ export const deviceSchema = recipientSchema.extend({
   updated_at: timestampSchema,
 });
 export type Device = z.infer<typeof deviceSchema>;
+
+export type AlertPermissions = Pick<Device, 'alerts_allowed' | 'critical_allowed'>;
+
+/** `tokenHash` is the SHA-256 of the push token. */
+export function getDeviceId(accountId: string, tokenHash: string): string {
+  return `${accountId}_${tokenHash}`;
+}
 
 export function toRecipient(account: Account): Recipient {
   const { id, district_id, school_id, role, is_responder } = account;

@@ -39,10 +39,12 @@ export const pushPayloadSchema = z.object({
 });
 export type PushPayload = z.infer<typeof pushPayloadSchema>;
 
+/** Only "failed" is worth another attempt. */
+export type SendStatus = 'accepted' | 'failed' | 'rejected' | 'unregistered' | 'not_configured';
+
 export interface DeviceSendResult {
   device: Device;
-  /** Only "failed" is worth another attempt. */
-  status: 'accepted' | 'failed' | 'rejected' | 'unregistered' | 'not_configured';
+  status: SendStatus;
 }
 
 export interface PushGateway {

@@ -1,6 +1,6 @@
 import { deleteDoc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { accountsCollection } from '../../domain/accounts/account';
-import { devicesCollection, toRecipient, type Device } from '../../domain/push/device';
+import { devicesCollection, getDeviceId, toRecipient, type Device } from '../../domain/push/device';
 import type { Backend } from './backend';
 import { fetchDocument, getDocumentRef } from './documents';
 
@@ -18,7 +18,7 @@ export async function saveDevice(
 ): Promise<string> {
   const account = await fetchDocument(getDocumentRef(backend, accountsCollection, accountId));
   if (!account) throw new Error(`Account ${accountId} does not exist.`);
-  const ref = getDocumentRef(backend, devicesCollection, `${accountId}_${tokenHash}`);
+  const ref = getDocumentRef(backend, devicesCollection, getDeviceId(accountId, tokenHash));
   await setDoc(ref.withConverter(null), {
     ...toRecipient(account),
     ...registration,

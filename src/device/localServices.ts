@@ -8,9 +8,9 @@ import { createSoundPlayer } from './sound/soundPlayer';
 import { startNotice } from './startNotice';
 
 /** The services that need no identity provider and no push channel. */
-export function createLocalServices(
-  firebase: FirebaseSettings,
-): Omit<AppServices, 'identity' | 'push'> {
+export type LocalServices = Omit<AppServices, 'identity' | 'push'>;
+
+export function createLocalServices(firebase: FirebaseSettings): LocalServices {
   return {
     backend: createBackend(firebase, createAuthPersistence(AsyncStorage)),
     storage: AsyncStorage,

@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { formatEventTitle } from '../../domain/events/event';
+import { getAndroidChannelId } from '../../domain/push/androidChannels';
 import type { StartNoticeService } from '../services';
 
 const NOTICE_ID = 'start_not_confirmed';
@@ -17,6 +18,7 @@ export const startNotice: StartNoticeService = {
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
         seconds: NOTICE_DELAY_SECONDS,
+        channelId: getAndroidChannelId(null),
       },
     });
   },

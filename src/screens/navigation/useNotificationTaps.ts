@@ -1,1 +1,29 @@
-export function useNotificationTaps(): void {}
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useEffect } from 'react';
+import type { PushPayload } from '../../../domain/push/pushGateway';
+import { listenToNotificationTaps } from '../../device/push/notificationTaps';
+import { useAppDispatch } from '../../store/hooks';
+import { reconnect } from '../../store/slices/connectionSlice';
+import type { EventSegment, ScreenProps } from './routes';
+
+const SEGMENTS: Partial<Record<PushPayload['kind'], EventSegment>> = {
+  need_help: 'accountability',
+  now_safe: 'accountability',
+  message: 'conversation',
+};
+
+/** Opens what a tapped push is about. A tap during a countdown takes effect when it closes. */
+export function useNotificationTaps(): void {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<ScreenProps<'Home'>['navigation']>();
+  const isCountdownOpen = useNavigationState(({ routes }) => routes.at(-1)?.name === 'Countdown');
+
+  useEffect(() => {
+    if (isCountdownOpen) return;
+    return listenToNotificationTaps(({ kind, eventId }) => {
+      dispatch(reconnect());
+      if (kind === 'roll_call') navigation.popTo('Home', { screen: 'RollCalls' });
+      else if (eventId) navigation.navigate('EventDetail', { eventId, segment: SEGMENTS[kind] });
+    });
+  }, [dispatch, isCountdownOpen, navigation]);
+}

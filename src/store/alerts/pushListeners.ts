@@ -1,7 +1,9 @@
-import { noop } from 'es-toolkit';
+import { noop, retry } from 'es-toolkit';
 import type { Account } from '../../../domain/accounts/account';
 import { soundAlert } from '../slices/alertsSlice';
 import type { Listener, RootState } from '../types';
+
+const REGISTRATION_RETRY = { retries: 5, delay: (attempt: number) => 2_000 * 2 ** attempt };
 
 export function createPushListeners(account: Account, { connection }: RootState): Listener[] {
   return [
@@ -11,11 +13,19 @@ export function createPushListeners(account: Account, { connection }: RootState)
         push.onReceive((payload) => dispatch(soundAlert(payload))),
     },
     {
-      // Restarts on each reconnection, which refreshes the Device row and repeats a failed attempt.
+      // Restarts on each reconnection, which refreshes the Device row.
       key: `pushRegistration/${connection.reconnectCount}`,
-      start: (_dispatch, _getState, { push }) => {
-        push.register(account.id).catch(console.warn);
-        return noop;
+      start: (_dispatch, getState, { push }) => {
+        const controller = new AbortController();
+        const { signal } = controller;
+        retry(() => push.register(account.id), { ...REGISTRATION_RETRY, signal }).catch((error) => {
+          if (!signal.aborted) console.warn('Push registration failed.', error);
+        });
+        return () => {
+          controller.abort();
+          // Undoes a registration that a reconnection started while sign-out was in progress.
+          if (getState().session.account === null) push.unregister().catch(noop);
+        };
       },
     },
   ];
