@@ -4,6 +4,7 @@ import type { CallerContext } from '../core/callable';
 import { retryOnConflict } from '../core/conflicts';
 import { createRefusal } from '../core/refusal';
 import { commitAndNotify } from '../notifications/notify';
+import { writePendingReport } from '../reports/pendingReport';
 import { loadEvent, requireActive } from './loadEvent';
 
 export function endEvent(
@@ -23,6 +24,7 @@ export function endEvent(
     const batch = db.createBatch();
     batch.update(eventsCollection, event.id, changes, unchanged);
     if (!event.is_drill) batch.delete(eventLocksCollection, getEventLockId(event));
+    writePendingReport(batch, event, event.id);
     await commitAndNotify(context, batch, { kind: 'end', event, actorId: caller.id }, event.id);
   });
 }

@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { getSchoolScope, type SchoolScope } from '../../../domain/accounts/permissions';
+import { defineCollection } from '../../../domain/collection';
+import { schoolDocumentSchema } from '../../../domain/fields';
+import type { Writer } from '../core/database';
+
+/** One document for each change that an event's report does not include yet. */
+export const pendingReportsCollection = defineCollection(
+  'pendingReports',
+  schoolDocumentSchema.extend({ event_id: z.string() }),
+);
+
+/** Commit it with the end of event `eventId`, or with a later change to its students' tally. */
+export function writePendingReport(writer: Writer, scope: SchoolScope, eventId: string): void {
+  writer.create(pendingReportsCollection, {
+    ...getSchoolScope(scope),
+    id: randomUUID(),
+    event_id: eventId,
+  });
+}
