@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineCollection } from '../collection';
 import { timestampSchema } from '../fields';
+import { normalizeForSearch } from '../text';
 
 export const ROLES = ['staff', 'school_admin', 'district_admin'] as const;
 export const ADMIN_ROLES = ['school_admin', 'district_admin'] as const;
@@ -34,6 +35,18 @@ export const accountSchema = z.object({
   created_at: timestampSchema,
 });
 export type Account = z.infer<typeof accountSchema>;
+
+/** Stored on each account for ordering and prefix searches. Parsing leaves them out of Account. */
+export function getAccountNameKeys(displayName: string): {
+  first_last_key: string;
+  last_first_key: string;
+} {
+  const words = normalizeForSearch(displayName).split(' ');
+  return {
+    first_last_key: words.join(' '),
+    last_first_key: [...words.slice(-1), ...words.slice(0, -1)].join(' '),
+  };
+}
 
 /** Maps a Firebase Auth uid (the document id) to its account. */
 export const accountLinkSchema = z.object({ id: z.string(), account_id: z.string() });

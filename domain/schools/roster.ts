@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit';
 import { z } from 'zod';
 import { defineCollection } from '../collection';
 import { schoolDocumentSchema } from '../fields';
@@ -49,4 +50,16 @@ export function getStudentNameKeys(
     first_last_key: normalizeForSearch(formatStudentName(name)),
     last_first_key: normalizeForSearch(`${name.last_name} ${name.first_name}`),
   };
+}
+
+type ClassMembership = Pick<Student, 'class_id' | 'class_ids'>;
+
+/** The student's classes, home class first. */
+export function listClassIds({ class_id, class_ids }: ClassMembership): string[] {
+  return class_id === null ? class_ids : union([class_id], class_ids);
+}
+
+/** The first of `classIds` becomes the home class. */
+export function getClassMembership(classIds: string[]): ClassMembership {
+  return { class_id: classIds[0] ?? null, class_ids: classIds };
 }
