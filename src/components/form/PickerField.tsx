@@ -5,8 +5,12 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { PickerSheet } from '../PickerSheet';
 import { Touchable } from '../Touchable';
+import { FieldError } from './FieldError';
 
-interface Props extends Pick<ComponentProps<typeof PickerSheet>, 'icon' | 'options' | 'onSelect'> {
+type SheetProps = ComponentProps<typeof PickerSheet>;
+export type PickerOption = SheetProps['options'][number];
+
+interface Props extends Pick<SheetProps, 'icon' | 'options' | 'onSelect'> {
   label: string;
   /** Describes the current selection, or its absence. */
   valueText: string;
@@ -38,11 +42,7 @@ export function PickerField({ label, valueText, error, ...sheetProps }: Props): 
         <AppText>{valueText}</AppText>
         <Icon name="chevron-down" tone="secondary" size={18} />
       </Touchable>
-      {Boolean(error) && (
-        <AppText role="alert" variant="caption" tone="danger">
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
       {isOpen && <PickerSheet {...sheetProps} title={label} onClose={() => setIsOpen(false)} />}
     </View>
   );
