@@ -1,3 +1,4 @@
+import { joinDetails } from '../text';
 import { z } from 'zod';
 import type { ActionType } from '../actions/actionType';
 import { createRequiredTextSchema, TEXT_LIMITS } from '../fields';
@@ -23,5 +24,5 @@ export const REASON_OPTIONS: Record<ActionType, readonly string[]> = {
 
 /** One line such as "Fire · Kitchen · Go to Front lot"; empty when no detail is set. */
 export function formatEventDetails({ reason, location, destination }: EventDetails): string {
-  return [reason, location, destination && `Go to ${destination}`].filter(Boolean).join(' · ');
+  return joinDetails(reason, location, destination && `Go to ${destination}`);
 }

@@ -5,6 +5,7 @@ import { formatTime } from '../time';
 
 /** What became of an event's alarm, as lists of account ids. Its id is the event's id. */
 const eventDeliverySchema = schoolDocumentSchema.extend({
+  event_id: z.string(),
   /** A push channel accepted the alarm for a device of theirs that allows alerts. */
   sent_ids: z.array(z.string()).default([]),
   /** They had a registered device. */

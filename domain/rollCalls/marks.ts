@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, TEXT_LIMITS } from '../fields';
 import { formatStudentName } from '../schools/roster';
-import { formatCount } from '../text';
+import { formatCount, joinDetails } from '../text';
 import type { RosterStudent } from './rosterStudent';
 
 export const MARKS = ['present', 'absent', 'missing', 'with_other'] as const;
@@ -44,4 +44,13 @@ export function findMarksProblem(roster: readonly RosterStudent[], marks: Marks)
 
 export function countMarks(roster: readonly RosterStudent[], marks: Marks, mark: Mark): number {
   return roster.filter((student) => marks[student.id]?.mark === mark).length;
+}
+
+/** Such as "24 present · 1 missing". */
+export function formatMarkCounts(roster: readonly RosterStudent[], marks: Marks): string {
+  const parts = MARKS.map((mark) => {
+    const count = countMarks(roster, marks, mark);
+    return count > 0 && `${count} ${MARK_LABELS[mark].toLowerCase()}`;
+  });
+  return joinDetails(...parts);
 }

@@ -1,3 +1,4 @@
+import { joinDetails } from '../text';
 import { z } from 'zod';
 import { actionTypeSchema } from '../actions/actionType';
 import { defineCollection } from '../collection';
@@ -61,5 +62,5 @@ export function formatPeriod(period: string): string {
 }
 
 export function formatClassDetails({ period, room }: Pick<RollCall, 'period' | 'room'>): string {
-  return [period && formatPeriod(period), room].filter(Boolean).join(' · ');
+  return joinDetails(period && formatPeriod(period), room);
 }

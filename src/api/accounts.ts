@@ -27,12 +27,18 @@ export function listenToDirectoryEntry(
   return listenToDocument(getDocumentRef(backend, directoryCollection, accountId), observer);
 }
 
+export type StaffMember = Pick<Account, 'id' | 'display_name'>;
+
 /** The enabled accounts of one school. Administrators only. */
 export function listenToSchoolStaff(
   backend: Backend,
   scope: SchoolScope,
-  observer: Observer<Account[]>,
+  observer: Observer<StaffMember[]>,
 ): Unsubscribe {
   const filters = { ...getSchoolScope(scope), enabled: true };
-  return listenToQuery(buildQuery(backend, accountsCollection, filters), observer);
+  return listenToQuery(buildQuery(backend, accountsCollection, filters), {
+    ...observer,
+    onData: (accounts) =>
+      observer.onData(accounts.map(({ id, display_name }) => ({ id, display_name }))),
+  });
 }

@@ -1,6 +1,12 @@
-import { createSlice, type PayloadAction, type Reducer } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  type PayloadAction,
+  type Reducer,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { orderBy } from 'es-toolkit';
 import { createTransform, type Transform } from 'redux-persist';
+import type { Identified } from '../../domain/collection';
 import type { Backend } from '../api/backend';
 import type { Observer } from '../api/documents';
 import type { Unsubscribe } from '../services';
@@ -24,6 +30,8 @@ interface ListCache<Row, Params> {
   reducer: Reducer<ListCacheState<Row>>;
   /** A listener that keeps `lists[listId]` equal to the server's result for `params`. */
   createListener: (listId: string, params: Params) => Listener;
+  /** Puts a row that the server has accepted first in its list, ahead of the listener. */
+  rowStored: (listId: string, row: Row) => UnknownAction;
 }
 
 function sortNewestFirst<Row>(lists: Lists<Row>): [string, CachedList<Row>][] {
@@ -31,12 +39,12 @@ function sortNewestFirst<Row>(lists: Lists<Row>): [string, CachedList<Row>][] {
 }
 
 /** A slice that holds the most recently delivered results of one query, such as one per event. */
-export function createListCache<Row, Params>(
+export function createListCache<Row extends Identified, Params>(
   name: string,
   listen: (backend: Backend, params: Params, observer: Observer<Row[]>) => Unsubscribe,
   maxListCount: number = DEFAULT_MAX_LIST_COUNT,
 ): ListCache<Row, Params> {
-  const initialState: ListCacheState<unknown> = { lists: {} };
+  const initialState: ListCacheState<Identified> = { lists: {} };
   const { reducer, actions } = createSlice({
     name,
     initialState,
@@ -47,10 +55,19 @@ export function createListCache<Row, Params>(
           delete state.lists[listId];
         }
       },
+      rowStored(
+        { lists },
+        { payload: { listId, row } }: PayloadAction<{ listId: string; row: Row }>,
+      ) {
+        const { rows = [], syncedAt = 0 } = lists[listId] ?? {};
+        lists[listId] = { rows: [row, ...rows.filter(({ id }) => id !== row.id)], syncedAt };
+      },
     },
   });
   return {
-    reducer: reducer as Reducer<ListCacheState<Row>>,
+    // Immer cannot draft a generic row type, so the slice itself knows only that rows have ids.
+    reducer: reducer as unknown as Reducer<ListCacheState<Row>>,
+    rowStored: (listId, row) => actions.rowStored({ listId, row }),
     createListener: (listId, params) => ({
       key: `${name}/${JSON.stringify(params)}`,
       start: (dispatch, _getState, { backend, getTime }) =>

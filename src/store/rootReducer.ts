@@ -3,15 +3,28 @@ import { mapValues } from 'es-toolkit';
 import { persistReducer, type PersistConfig } from 'redux-persist';
 import type { KeyValueStorage } from '../services';
 import { limitCacheSize } from './listCache';
+import {
+  deliveriesCache,
+  receiptsCache,
+  schoolStaffCache,
+  statusesCache,
+} from './slices/accountabilitySlice';
 import { alertsSlice } from './slices/alertsSlice';
 import { connectionSlice } from './slices/connectionSlice';
 import { directorySlice } from './slices/directorySlice';
 import { activeEventsSlice, recentEventsCache } from './slices/eventsSlice';
+import { helpCallsCache } from './slices/helpCallsSlice';
+import { messagesCache } from './slices/messagesSlice';
 import { openEventsSlice } from './slices/openEventsSlice';
+import { outboxSlice } from './slices/outboxSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
+import { rollCallDraftsSlice } from './slices/rollCallDraftsSlice';
+import { assignedRollCallsCache } from './slices/rollCallsSlice';
 import { actionSettingsCache, schoolsCache } from './slices/schoolsSlice';
 import { accessChanged, sessionExpired, sessionSlice, signedOut } from './slices/sessionSlice';
 import { startSlice } from './slices/startSlice';
+import { ownStatusCache } from './slices/statusSlice';
+import { eventRollCallsCache, sightingsCache, studentsCache } from './slices/studentTallySlice';
 
 /** The version of the persisted state. Raising it requires a migration from every earlier one. */
 const STORAGE_VERSION = 1;
@@ -45,6 +58,19 @@ const reducers = {
   activeEvents: activeEventsSlice.reducer,
   recentEvents: recentEventsCache.reducer,
   openEvents: openEventsSlice.reducer,
+  outbox: outboxSlice.reducer,
+  rollCallDrafts: rollCallDraftsSlice.reducer,
+  ownStatus: ownStatusCache.reducer,
+  messages: messagesCache.reducer,
+  helpCalls: helpCallsCache.reducer,
+  assignedRollCalls: assignedRollCallsCache.reducer,
+  schoolStaff: schoolStaffCache.reducer,
+  statuses: statusesCache.reducer,
+  receipts: receiptsCache.reducer,
+  deliveries: deliveriesCache.reducer,
+  eventRollCalls: eventRollCallsCache.reducer,
+  sightings: sightingsCache.reducer,
+  students: studentsCache.reducer,
 };
 
 export type RootState = { [Name in keyof typeof reducers]: ReturnType<(typeof reducers)[Name]> };
@@ -61,6 +87,19 @@ const SLICE_STORAGE: Record<keyof RootState, SliceStorage> = {
   activeEvents: SERVER_DATA,
   recentEvents: createCacheStorage(300),
   openEvents: { ...SERVER_DATA, whitelist: [] },
+  outbox: { ...OWN_DATA, whitelist: ['items', 'installationId', 'sentSightings'] },
+  rollCallDrafts: OWN_DATA,
+  ownStatus: createCacheStorage(20),
+  messages: createCacheStorage(200),
+  helpCalls: createCacheStorage(100),
+  assignedRollCalls: createCacheStorage(800),
+  schoolStaff: createCacheStorage(150),
+  statuses: createCacheStorage(800),
+  receipts: createCacheStorage(150),
+  deliveries: createCacheStorage(100),
+  eventRollCalls: createCacheStorage(700),
+  sightings: createCacheStorage(100),
+  students: createCacheStorage(400),
 };
 
 /** Each slice has its own storage key, so a large cache cannot take the outbox down with it. */

@@ -22,6 +22,7 @@ function writeEventDelivery(
   batch.merge(eventDeliveriesCollection, event_id, {
     district_id,
     school_id,
+    event_id,
     registered_ids: getAccountIds(devices),
     alerts_allowed_ids: getAccountIds(devices.filter((device) => device.alerts_allowed)),
     ...(reachedDevices.length > 0 && {

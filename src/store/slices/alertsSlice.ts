@@ -8,9 +8,11 @@ const MAX_SOUNDED_ID_COUNT = 200;
 interface AlertsState {
   /** The notification ids that have been sounded, or deliberately kept silent. */
   soundedIds: string[];
+  /** The events for which a receipt has been queued. */
+  seenEventIds: string[];
 }
 
-const initialState: AlertsState = { soundedIds: [] };
+const initialState: AlertsState = { soundedIds: [], seenEventIds: [] };
 
 export const alertsSlice = createSlice({
   name: 'alerts',
@@ -19,10 +21,15 @@ export const alertsSlice = createSlice({
     alertSounded(state, { payload }: PayloadAction<string>) {
       state.soundedIds = [...state.soundedIds, payload].slice(-MAX_SOUNDED_ID_COUNT);
     },
+    eventSeen(state, { payload }: PayloadAction<string>) {
+      state.seenEventIds = [...state.seenEventIds, payload].slice(-MAX_SOUNDED_ID_COUNT);
+    },
   },
 });
 
-type Alert = Pick<PushPayload, 'notificationId' | 'kind' | 'isDrill' | 'sound'>;
+export const { eventSeen } = alertsSlice.actions;
+
+export type Alert = Pick<PushPayload, 'notificationId' | 'kind' | 'isDrill' | 'sound'>;
 
 /** Sounds `alert` once, whether its push or its listener update arrives first. */
 export function soundAlert({ notificationId, kind, isDrill, sound }: Alert): AppThunk {

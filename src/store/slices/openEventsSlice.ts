@@ -7,6 +7,7 @@ import { selectActiveEvents, selectRecentEvents } from './eventsSlice';
 interface OpenEvent {
   /** The number of mounted screens that show the event. */
   screenCount: number;
+  messagePageCount: number;
   /** Null if the server has no such event for this account; undefined until it answers. */
   event?: SafetyEvent | null;
 }
@@ -22,13 +23,17 @@ export const openEventsSlice = createSlice({
   initialState,
   reducers: {
     eventOpened({ byId }, { payload: eventId }: PayloadAction<string>) {
-      byId[eventId] ??= { screenCount: 0 };
+      byId[eventId] ??= { screenCount: 0, messagePageCount: 1 };
       byId[eventId].screenCount += 1;
     },
     eventClosed({ byId }, { payload: eventId }: PayloadAction<string>) {
       const openEvent = byId[eventId];
       if (openEvent && openEvent.screenCount > 1) openEvent.screenCount -= 1;
       else delete byId[eventId];
+    },
+    olderMessagesRequested({ byId }, { payload: eventId }: PayloadAction<string>) {
+      const openEvent = byId[eventId];
+      if (openEvent) openEvent.messagePageCount += 1;
     },
     eventReceived({ byId }, { payload }: PayloadAction<{ id: string; event: SafetyEvent | null }>) {
       const openEvent = byId[payload.id];
@@ -38,7 +43,7 @@ export const openEventsSlice = createSlice({
 });
 
 const { eventReceived } = openEventsSlice.actions;
-export const { eventOpened, eventClosed } = openEventsSlice.actions;
+export const { eventOpened, eventClosed, olderMessagesRequested } = openEventsSlice.actions;
 
 /** Null if the account cannot read the event; undefined while that is not known. */
 export function selectEvent(state: RootState, eventId: string): SafetyEvent | null | undefined {

@@ -4,6 +4,7 @@ import type { VisibleScope } from '../../../domain/accounts/permissions';
 import type { ActionSetting } from '../../../domain/actions/actionSetting';
 import { ACTION_TYPES } from '../../../domain/actions/actionType';
 import type { School } from '../../../domain/schools/school';
+import { sortByName } from '../../../domain/text';
 import { listenToActionSettings, listenToSchools } from '../../api/schools';
 import { createListCache } from '../listCache';
 import type { Listener, RootState } from '../types';
@@ -14,7 +15,7 @@ export const actionSettingsCache = createListCache('actionSettings', listenToAct
 /** The schools that the account can see, by name; undefined until they have loaded. */
 export const selectSchools = createSelector(
   [(state: RootState) => state.schools.lists.all?.rows],
-  (schools) => schools && [...schools].sort((a, b) => a.name.localeCompare(b.name)),
+  (schools) => schools && sortByName(schools, (school) => school.name),
 );
 
 export function selectSchool(state: RootState, schoolId: string | null): School | undefined {
