@@ -1,12 +1,12 @@
 import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ACTION_LABELS, type ActionType } from '../../../domain/actions/actionType';
-import { AppText } from '../../components/AppText';
-import { IconSquare } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
-import { ACTION_CAPTIONS, ACTION_ICONS } from '../../config/actions';
-import { useTheme } from '../../hooks/useTheme';
+import { ACTION_LABELS, type ActionType } from '../../domain/actions/actionType';
+import { AppText } from './AppText';
+import { IconSquare } from './Icon';
+import { Touchable } from './Touchable';
+import { ACTION_CAPTIONS, ACTION_ICONS } from '../config/actions';
+import { useTheme } from '../hooks/useTheme';
 
 interface Props {
   types: ActionType[];

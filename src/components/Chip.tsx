@@ -10,14 +10,21 @@ interface ChipProps {
   onPress: () => void;
   /** Omit it for a chip that acts instead of selecting. */
   isSelected?: boolean;
+  isFilled?: boolean;
   icon?: IconName;
 }
 
-export function Chip({ label, onPress, isSelected, icon }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  isFilled = isSelected,
+  icon,
+}: ChipProps): ReactNode {
   const theme = useTheme();
-  const tone = isSelected ? 'onFill' : 'text';
+  const tone = isFilled ? 'onFill' : 'text';
   const iconName = isSelected ? 'checkmark' : icon;
-  const colors = isSelected
+  const colors = isFilled
     ? { backgroundColor: theme.brand, borderColor: theme.link }
     : { backgroundColor: theme.card, borderColor: theme.border };
   return (

@@ -10,7 +10,7 @@ export interface OptionChipsProps {
   options: readonly string[];
   maxLength: number;
   value: string | null;
-  onChange: (value: string | null) => void;
+  onChange: (value: string | null, isTyped: boolean) => void;
   isSingleLine?: boolean;
 }
 
@@ -28,7 +28,7 @@ export function OptionChips({
 
   function selectOption(option: string | null, isOther: boolean): void {
     setIsOtherChosen(isOther);
-    onChange(option);
+    onChange(option, isOther);
   }
 
   return (

@@ -3,14 +3,14 @@ import { Button } from './Button';
 
 const PAGE_SIZE = 25;
 
-interface Props<Item> {
+export interface PagedListProps<Item> {
   items: readonly Item[];
   /** Must return an element with a key. */
   renderItem: (item: Item) => ReactNode;
 }
 
 /** Renders a long list a page at a time, for a section of a view that already scrolls. */
-export function PagedList<Item>({ items, renderItem }: Props<Item>): ReactNode {
+export function PagedList<Item>({ items, renderItem }: PagedListProps<Item>): ReactNode {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const hiddenCount = items.length - visibleCount;
   return (

@@ -10,6 +10,8 @@ interface Props extends PropsWithChildren {
   lines?: (string | false | null | undefined)[];
   stripeColor: string;
   badges?: ReactNode;
+  /** A button beside the text. */
+  action?: ReactNode;
   onPress?: () => void;
 }
 
@@ -19,22 +21,28 @@ export function RecordRow({
   lines = [],
   stripeColor,
   badges,
+  action,
   onPress,
   children,
 }: Props): ReactNode {
   const card = (
     <Card stripeColor={stripeColor} style={styles.card}>
-      <View style={styles.heading}>
-        <AppText variant="strong" style={styles.title}>
-          {title}
-        </AppText>
-        {badges}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <View style={styles.heading}>
+            <AppText variant="strong" style={styles.title}>
+              {title}
+            </AppText>
+            {badges}
+          </View>
+          {lines.filter(Boolean).map((line, index) => (
+            <AppText key={index} variant="caption" tone="secondary">
+              {line}
+            </AppText>
+          ))}
+        </View>
+        {action}
       </View>
-      {lines.filter(Boolean).map((line, index) => (
-        <AppText key={index} variant="caption" tone="secondary">
-          {line}
-        </AppText>
-      ))}
       {children}
     </Card>
   );
@@ -47,7 +55,9 @@ export function RecordRow({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4 },
+  card: { gap: 6 },
+  body: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  text: { flexGrow: 1, flexBasis: '55%', gap: 4 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   title: { flexGrow: 1 },
 });

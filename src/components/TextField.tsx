@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { MIN_TARGET_SIZE } from '../config/layout';
 import { TYPOGRAPHY } from '../config/typography';
 import { useTheme } from '../hooks/useTheme';
@@ -76,5 +76,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     fontSize: TYPOGRAPHY.body.fontSize,
   },
-  multiline: { textAlignVertical: 'top' },
+  multiline: {
+    textAlignVertical: 'top',
+    // A phone's multiline field grows with its text, and this makes a browser's do the same.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
 });

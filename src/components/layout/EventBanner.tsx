@@ -1,3 +1,4 @@
+import { joinDetails } from '../../../domain/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -20,9 +21,7 @@ function BannerRow({ event }: { event: SafetyEvent }): ReactNode {
   const navigation = useNavigation();
   const school = useSchool(event.school_id);
   const isOwnSchool = useAccount().school_id === event.school_id;
-  const caption = [!isOwnSchool && school?.name, formatEventDetails(event.details)]
-    .filter(Boolean)
-    .join(' · ');
+  const caption = joinDetails(!isOwnSchool && school?.name, formatEventDetails(event.details));
   return (
     <Touchable
       aria-label={`${formatEventTitle(event)} is active. ${caption}`}

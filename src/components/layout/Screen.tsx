@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN } from '../../config/layout';
 import { useTheme } from '../../hooks/useTheme';
 import { NotificationWarning } from '../NotificationWarning';
+import { StorageWarning } from '../outbox/StorageWarning';
+import { UnsentItemsStrip } from '../outbox/UnsentItemsStrip';
 import { EventBanner } from './EventBanner';
 import { OfflineBanner } from './OfflineBanner';
 import { SoundPrompt } from './SoundPrompt';
@@ -29,6 +31,8 @@ export function Screen({ header, eventId, children }: Props): ReactNode {
         <EventBanner excludedEventId={eventId} />
         <OfflineBanner />
         <SoundPrompt />
+        <StorageWarning />
+        {isTab && <UnsentItemsStrip />}
         {isTab && <NotificationWarning />}
       </View>
       {children}

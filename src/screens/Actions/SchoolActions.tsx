@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { ActionGrid } from '../../components/ActionGrid';
 import { EmptyState, LoadingState } from '../../components/ListStates';
 import { useAppSelector } from '../../store/hooks';
 import { selectActionSettings } from '../../store/slices/schoolsSlice';
-import { ActionGrid } from './ActionGrid';
 
 export function SchoolActions({ schoolId }: { schoolId: string }): ReactNode {
   const navigation = useNavigation();

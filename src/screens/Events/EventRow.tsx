@@ -1,3 +1,4 @@
+import { joinDetails } from '../../../domain/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ACTION_LABELS } from '../../../domain/actions/actionType';
@@ -19,10 +20,7 @@ export function EventRow({ event }: { event: SafetyEvent }): ReactNode {
   return (
     <RecordRow
       title={ACTION_LABELS[event.type]}
-      lines={[
-        formatEventDetails(event.details),
-        [school?.name, startTime].filter(Boolean).join(' · '),
-      ]}
+      lines={[formatEventDetails(event.details), joinDetails(school?.name, startTime)]}
       stripeColor={theme.actionFills[event.type]}
       badges={
         <>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { subDays } from 'date-fns';
 import type { ReactNode } from 'react';
 import { SectionList } from 'react-native';
@@ -6,7 +7,9 @@ import { AppText } from '../../components/AppText';
 import { Screen, SCREEN_CONTENT } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { EmptyState, LoadingState } from '../../components/ListStates';
+import { MenuGroup, MenuRow } from '../../components/MenuRow';
 import { SectionLabel } from '../../components/SectionLabel';
+import { useAccount } from '../../hooks/useAccount';
 import { useServerTime } from '../../hooks/useClock';
 import { useAppSelector } from '../../store/hooks';
 import {
@@ -17,6 +20,8 @@ import {
 import { EventRow } from './EventRow';
 
 export function EventsScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { role } = useAccount();
   const earliestTime = subDays(useServerTime(60_000), RECENT_DAYS).getTime();
   const activeEvents = useAppSelector(selectActiveEvents);
   const recentEvents = useAppSelector(selectRecentEvents)?.filter(
@@ -34,6 +39,18 @@ export function EventsScreen(): ReactNode {
         sections={sections}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={SCREEN_CONTENT}
+        ListHeaderComponent={
+          role === 'staff' ? null : (
+            <MenuGroup>
+              <MenuRow
+                icon="calendar"
+                title="Drill log"
+                caption="The year’s drills and their reports"
+                onPress={() => navigation.navigate('DrillLog')}
+              />
+            </MenuGroup>
+          )
+        }
         renderSectionHeader={({ section }) => <SectionLabel>{section.title}</SectionLabel>}
         renderItem={({ item }) => <EventRow event={item} />}
         ListEmptyComponent={

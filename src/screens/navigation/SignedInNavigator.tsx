@@ -14,8 +14,10 @@ import { importScreens } from '../Import/importScreens';
 import { profileScreens } from '../Profile/profileScreens';
 import { readinessScreens } from '../Readiness/readinessScreens';
 import { reportScreens } from '../Reports/reportScreens';
+import { rollCallScreens } from '../RollCalls/rollCallScreens';
 import { HomeTabs } from './HomeTabs';
 import { Stack } from './stack';
+import { useEventReceipts } from './useEventReceipts';
 
 const UNFINISHED_START_STATE = { routes: [{ name: 'Home' }, { name: 'Countdown' }] };
 
@@ -24,6 +26,7 @@ export function SignedInNavigator(): ReactNode {
   const hasUnfinishedStart = useAppSelector((state) => state.start.pending !== null);
   const activeTitles = useAppSelector(selectActiveEvents).map(formatEventTitle).join(', ');
   useAnnouncement(activeTitles && `Active: ${activeTitles}`);
+  useEventReceipts();
 
   return (
     <NavigationContainer
@@ -45,6 +48,7 @@ export function SignedInNavigator(): ReactNode {
           options={{ gestureEnabled: false, animation: 'none' }}
         />
         <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+        {rollCallScreens}
         {reportScreens}
         {readinessScreens}
         {districtScreens}

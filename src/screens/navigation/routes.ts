@@ -7,6 +7,7 @@ import type { ImportRoutes } from '../Import/importScreens';
 import type { ProfileRoutes } from '../Profile/profileScreens';
 import type { ReadinessRoutes } from '../Readiness/readinessScreens';
 import type { ReportRoutes } from '../Reports/reportScreens';
+import type { RollCallRoutes } from '../RollCalls/rollCallScreens';
 
 export type TabRoutes = {
   Actions: undefined;
@@ -24,7 +25,7 @@ type AlarmRoutes = {
   Countdown: undefined;
   EventDetail: {
     eventId: string;
-    /** The segment to show and scroll to. */
+    /** "conversation" opens at the newest message. */
     segment?: EventSegment;
     /** The details of the person's own start, which found this event already active. */
     duplicateStart?: EventDetails;
@@ -37,7 +38,8 @@ export type StackRoutes = AlarmRoutes &
   ImportRoutes &
   ProfileRoutes &
   ReadinessRoutes &
-  ReportRoutes;
+  ReportRoutes &
+  RollCallRoutes;
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 

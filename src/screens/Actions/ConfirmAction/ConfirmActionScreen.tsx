@@ -24,6 +24,7 @@ import { startAction } from '../../../store/start/startActions';
 import type { ScreenProps } from '../../navigation/routes';
 import { ActionHeadline } from '../ActionHeadline';
 import { NoConnectionCallout } from '../NoConnectionCallout';
+import { LockdownWarning } from './LockdownWarning';
 
 export function ConfirmActionScreen({
   route,
@@ -37,6 +38,7 @@ export function ConfirmActionScreen({
   const now = useServerTime();
   const settings = useAppSelector((state) => selectActionSettings(state, schoolId));
   const activeEvent = useAppSelector((state) => selectActiveRealEvent(state, schoolId, type));
+  const lockdown = useAppSelector((state) => selectActiveRealEvent(state, schoolId, 'lockdown'));
   const hasNetwork = useAppSelector((state) => state.connection.hasNetwork);
   const [mode, setMode] = useState<'real' | 'drill'>('real');
   const [details, setDetails] = useState(EMPTY_DETAILS);
@@ -48,6 +50,7 @@ export function ConfirmActionScreen({
   const event = { type, is_drill: mode === 'drill' };
   const duplicatedEvent = event.is_drill ? undefined : activeEvent;
   const isRealert = duplicatedEvent !== undefined && canRealert(duplicatedEvent, now);
+  const willSoundAlarm = !event.is_drill && (!duplicatedEvent || isRealert);
 
   function handleStart(): void {
     dispatch(
@@ -74,6 +77,7 @@ export function ConfirmActionScreen({
             onChange={setMode}
           />
         )}
+        {lockdown && willSoundAlarm && <LockdownWarning lockdown={lockdown} details={details} />}
         {duplicatedEvent && <AlreadyActiveCallout event={duplicatedEvent} />}
         <Card>
           <AppText variant="overline" tone="secondary">

@@ -1,37 +1,105 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isAdministrator } from '../../../../domain/accounts/permissions';
-import { AlreadyActiveCallout } from '../../../components/AlreadyActiveCallout';
+import type { SafetyEvent } from '../../../../domain/events/event';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Screen, ScreenFooter, ScreenScroll } from '../../../components/layout/Screen';
-import { LoadingState } from '../../../components/ListStates';
+import { EventGate } from '../../../components/EventGate';
+import { Screen, SCREEN_CONTENT, ScreenFooter } from '../../../components/layout/Screen';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useAccount } from '../../../hooks/useAccount';
-import { useEvent } from '../../../hooks/useEvent';
 import type { ScreenProps } from '../../navigation/routes';
-import { EndEventDialog } from './controls/EndEventDialog';
+import { Accountability } from './accountability/Accountability';
+import { EventControls } from './controls/EventControls';
+import { Composer } from './conversation/Composer';
+import { Conversation } from './conversation/Conversation';
+import { ConversationShortcuts } from './conversation/ConversationShortcuts';
+import { PinnedInstruction } from './conversation/PinnedInstruction';
 import { EventHeader } from './EventHeader';
+import { EventNotices } from './EventNotices';
 import { EventSummary } from './EventSummary';
+import { HelpCalls } from './help/HelpCalls';
+import { StatusPanel } from './status/StatusPanel';
+import { StatusShortcut } from './status/StatusShortcut';
+import { useEventScroll } from './useEventScroll';
 
-export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactNode {
-  const account = useAccount();
-  const event = useEvent(route.params.eventId);
-  const [isEnding, setIsEnding] = useState(false);
-  if (!event) return <LoadingState />;
+/** Clears the footer, which rides on top of the keyboard. */
+const KEYBOARD_CLEARANCE = 160;
+
+type Props = ScreenProps<'EventDetail'>;
+
+function EventDetail({ event, route, navigation }: Props & { event: SafetyEvent }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isAdmin = isAdministrator(useAccount(), event);
+  const segment = (isAdmin && route.params.segment) || 'conversation';
+  const [opensAtSegment] = useState(route.params.segment);
+  const { scrollRef, ...scroll } = useEventScroll(segment, opensAtSegment === 'conversation');
+  const wasActivated = event.activated_at !== null;
+  const showsConversation = wasActivated && segment === 'conversation';
+
   return (
     <Screen header={<EventHeader event={event} />} eventId={event.id}>
-      <ScreenScroll>
-        {route.params.duplicateStart && <AlreadyActiveCallout event={event} />}
-        <EventSummary event={event} />
-        {event.state === 'active' && isAdministrator(account, event) && (
-          <Button label="End Event" variant="dangerOutline" onPress={() => setIsEnding(true)} />
-        )}
-        {isEnding && <EndEventDialog event={event} onClose={() => setIsEnding(false)} />}
-      </ScreenScroll>
-      <ScreenFooter>
-        <AppText variant="caption" tone="secondary" isCentered>
-          In an emergency, call emergency services.
-        </AppText>
-      </ScreenFooter>
+      <View style={styles.body}>
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          {...scroll.scrollViewProps}
+          bottomOffset={KEYBOARD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={SCREEN_CONTENT}
+        >
+          <View style={styles.section} onLayout={scroll.onSummaryLayout}>
+            <EventNotices event={event} arrival={route.params} />
+            <EventSummary event={event} />
+          </View>
+          <StatusPanel event={event} />
+          <PinnedInstruction event={event} />
+          <HelpCalls event={event} />
+          <EventControls event={event} />
+          {wasActivated && isAdmin && (
+            <SegmentedControl
+              label="Section"
+              options={{ conversation: 'Conversation', accountability: 'Accountability' }}
+              value={segment}
+              onChange={(chosen) => navigation.setParams({ segment: chosen })}
+            />
+          )}
+          {wasActivated && !isAdmin && <SectionLabel>Conversation</SectionLabel>}
+          {showsConversation && <Conversation event={event} />}
+          {wasActivated && segment === 'accountability' && <Accountability event={event} />}
+        </KeyboardAwareScrollView>
+        {scroll.isPastStatus && <StatusShortcut event={event} onScrollToTop={scroll.scrollToTop} />}
+      </View>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <ScreenFooter>
+          {showsConversation && (
+            <ConversationShortcuts
+              event={event}
+              isAtEnd={scroll.isAtEnd}
+              onScrollToEnd={scroll.followEnd}
+            />
+          )}
+          {showsConversation && <Composer event={event} onSend={scroll.followEnd} />}
+          <AppText variant="caption" tone="secondary" isCentered maxFontSizeMultiplier={1.3}>
+            In an emergency, call emergency services.
+          </AppText>
+        </ScreenFooter>
+      </KeyboardStickyView>
     </Screen>
   );
 }
+
+export function EventDetailScreen(props: Props): ReactNode {
+  return (
+    <EventGate
+      eventId={props.route.params.eventId}
+      renderScreen={(event) => <EventDetail key={event.id} event={event} {...props} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  section: { gap: 10 },
+});

@@ -14,6 +14,7 @@ import { SegmentedControl } from '../../../../components/SegmentedControl';
 import { useCallable } from '../../../../hooks/useCallable';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectActiveEvents } from '../../../../store/slices/eventsSlice';
+import { OpenItems } from './OpenItems';
 
 interface Props {
   event: SafetyEvent;
@@ -37,6 +38,7 @@ export function EndEventDialog({ event, onClose }: Props): ReactNode {
       onConfirm={() => ending.mutate({ event_id: event.id, outcome }, { onSuccess: onClose })}
       onCancel={onClose}
     >
+      <OpenItems event={event} />
       <SegmentedControl
         label="Outcome"
         options={pick(OUTCOME_LABELS, outcomes)}

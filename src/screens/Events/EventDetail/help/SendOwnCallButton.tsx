@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from 'react';
+import type { SafetyEvent } from '../../../../../domain/events/event';
+import { formatEventDetails, type EventDetails } from '../../../../../domain/events/eventDetails';
+import { AppText } from '../../../../components/AppText';
+import { Button } from '../../../../components/Button';
+import { useAppDispatch } from '../../../../store/hooks';
+import { chooseStatus } from '../../../../store/slices/statusSlice';
+
+interface Props {
+  event: SafetyEvent;
+  /** What the person chose for their own Assistance, which found one already active. */
+  details: EventDetails;
+}
+
+export function SendOwnCallButton({ event, details }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const [isQueued, setIsQueued] = useState(false);
+  if (isQueued) return null;
+
+  function queueCall(): void {
+    setIsQueued(true);
+    void dispatch(
+      chooseStatus(event, {
+        status: 'need_help',
+        note: details.reason,
+        location: details.location,
+      }),
+    );
+  }
+
+  const summary = formatEventDetails(details);
+  return (
+    <>
+      <AppText variant="strong">
+        Your own call{summary && ` (${summary})`} has not been sent.
+      </AppText>
+      <Button label="Send my call" variant="danger" isLarge onPress={queueCall} />
+    </>
+  );
+}
