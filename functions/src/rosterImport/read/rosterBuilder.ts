@@ -1,0 +1,122 @@
+import { union, unionBy } from 'es-toolkit';
+import { TEXT_LIMITS } from '../../../../domain/fields';
+import type { SourceSchool, Term } from '../../../../domain/rosterImport/preview';
+import type { Problem, Roster, SourceClass, SourceStaff, SourceStudent } from './roster';
+import { RosterFileError } from './rosterFileError';
+import type { RowLocation } from './table';
+
+export const REASONS = {
+  inactive: 'Marked inactive or to be deleted.',
+  noId: 'The ID is empty.',
+  noName: 'The student has no name.',
+  noEmail: 'No valid email address, so this person could not sign in.',
+  noSchool: 'The school is empty.',
+  duplicateId: 'An earlier row has the same ID with different details.',
+} as const;
+
+/** How a spreadsheet rewrites a long id, such as 6.11E+61. The id 611e59 does not match. */
+const EXPONENT_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
+
+function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return `${text.slice(0, maxLength - 1).replace(/\p{Surrogate}$/u, '')}…`;
+}
+
+function truncateOptionalText(text: string | null, maxLength: number): string | null {
+  return text ? truncateText(text, maxLength) : null;
+}
+
+/** Collects the records of any format, and applies the rules that all formats share. */
+export class RosterBuilder {
+  readonly schools = new Map<string, SourceSchool>();
+  readonly terms = new Map<string, Term>();
+  readonly classes = new Map<string, SourceClass>();
+  readonly students = new Map<string, SourceStudent>();
+  readonly unreadableStudentIds = new Set<string>();
+  readonly problems: Problem[] = [];
+  readonly warnings: Problem[] = [];
+  deltaProblem: Problem | null = null;
+  private readonly staff = new Map<string, SourceStaff>();
+
+  skipRow({ file, line }: RowLocation, reason: string, subject = ''): void {
+    this.problems.push({ file, line, reason, subject });
+  }
+
+  addSchool(key: string, sourceId: string, name: string): SourceSchool {
+    const school = { source_id: sourceId, name: truncateText(name, TEXT_LIMITS.schoolName) };
+    this.schools.set(key, school);
+    return school;
+  }
+
+  /** Rows with one address are one person, who may work at several schools. */
+  addStaff({ email, name, room, schoolSourceIds }: SourceStaff): void {
+    const earlier = this.staff.get(email);
+    this.staff.set(email, {
+      email,
+      name: earlier?.name || truncateText(name, TEXT_LIMITS.displayName),
+      room: earlier?.room ?? truncateOptionalText(room, TEXT_LIMITS.location),
+      schoolSourceIds: union(earlier?.schoolSourceIds ?? [], schoolSourceIds),
+    });
+  }
+
+  /** A repeated `key` adds its terms and teachers to the earlier class. */
+  addClass(key: string, fields: SourceClass): SourceClass {
+    const sourceClass = this.classes.get(key) ?? {
+      ...fields,
+      name: truncateText(fields.name, TEXT_LIMITS.className),
+      period: truncateOptionalText(fields.period, TEXT_LIMITS.period),
+      room: truncateOptionalText(fields.room, TEXT_LIMITS.location),
+    };
+    sourceClass.termIds = union(sourceClass.termIds, fields.termIds);
+    sourceClass.teachers = unionBy(sourceClass.teachers, fields.teachers, ({ email }) => email);
+    this.classes.set(key, sourceClass);
+    return sourceClass;
+  }
+
+  /** Returns undefined if the row is left out. A repeated `key` and name is the same student. */
+  addStudent(
+    row: RowLocation,
+    key: string,
+    fields: Omit<SourceStudent, 'enrolments'>,
+  ): SourceStudent | undefined {
+    const { sourceId, schoolSourceId } = fields;
+    if (EXPONENT_PATTERN.test(sourceId)) {
+      throw new RosterFileError(
+        `${row.file}, line ${row.line}: a spreadsheet has turned the ID into the number ${sourceId}. Export it again with the ID column as text.`,
+      );
+    }
+    const firstName = truncateText(fields.firstName, TEXT_LIMITS.studentName);
+    const lastName = truncateText(fields.lastName, TEXT_LIMITS.studentName);
+    if (firstName === '' && lastName === '') {
+      this.unreadableStudentIds.add(sourceId);
+      this.skipRow(row, REASONS.noName);
+      return undefined;
+    }
+    const earlier = this.students.get(key);
+    if (earlier) {
+      if (earlier.firstName === firstName && earlier.lastName === lastName) return earlier;
+      this.skipRow(row, REASONS.duplicateId, `${firstName} ${lastName}`);
+      return undefined;
+    }
+    const grade = truncateOptionalText(fields.grade, TEXT_LIMITS.grade);
+    const student = { sourceId, schoolSourceId, firstName, lastName, grade, enrolments: [] };
+    this.students.set(key, student);
+    return student;
+  }
+
+  build({ formatName, list }: Pick<Roster, 'formatName' | 'list'>): Roster {
+    return {
+      formatName,
+      list,
+      schools: [...this.schools.values()],
+      terms: [...this.terms.values()],
+      staff: [...this.staff.values()],
+      classes: [...this.classes.values()],
+      students: [...this.students.values()],
+      unreadableStudentIds: this.unreadableStudentIds,
+      problems: this.problems,
+      warnings: this.warnings,
+      deltaProblem: this.deltaProblem,
+    };
+  }
+}
