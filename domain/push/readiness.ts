@@ -4,6 +4,7 @@ import { isParticipant } from '../accounts/permissions';
 import type { ActionSetting } from '../actions/actionSetting';
 import type { ClassGroup } from '../schools/roster';
 import type { School } from '../schools/school';
+import { sortByName } from '../text';
 import type { Device, DevicePlatform } from './device';
 import { findReachGap, isUnreachable, type ReachGap } from './reachGap';
 
@@ -41,11 +42,6 @@ interface ReadinessRecords {
   actionSettings: ActionSetting[];
   classGroups: ClassGroup[];
   unconfiguredPlatforms: DevicePlatform[];
-}
-
-function sortByName<Row extends { name: string }>(rows: Row[]): Row[] {
-  const { compare } = new Intl.Collator('en-US', { numeric: true });
-  return [...rows].sort((a, b) => compare(a.name, b.name));
 }
 
 function listPeopleWithGaps(records: ReadinessRecords, now: number): PersonReadiness[] {
@@ -107,13 +103,14 @@ function dropInactiveRecords(records: ReadinessRecords): ReadinessRecords {
 export function buildReadinessReport(allRecords: ReadinessRecords, now: number): ReadinessReport {
   const records = dropInactiveRecords(allRecords);
   const people = listPeopleWithGaps(records, now);
+  const schools = records.schools.map((school) => summarizeSchool(school, records, people));
   return {
     checked_at: now,
     unconfigured_platforms: records.unconfiguredPlatforms,
     staff_count: records.accounts.length,
-    people: sortByName(people),
-    schools: sortByName(records.schools.map((school) => summarizeSchool(school, records, people))),
-    unstaffed_classes: sortByName(listUnstaffedClasses(records)),
+    people: sortByName(people, ({ name }) => name),
+    schools: sortByName(schools, ({ name }) => name),
+    unstaffed_classes: sortByName(listUnstaffedClasses(records), ({ name }) => name),
   };
 }
 

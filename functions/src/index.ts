@@ -6,11 +6,12 @@ import * as logger from 'firebase-functions/logger';
 import { onInit } from 'firebase-functions/v2/core';
 import { setGlobalOptions } from 'firebase-functions/v2/options';
 import { createRemoteJWKSet } from 'jose';
+import { Agent } from 'node:https';
 import type { DevicePlatform } from '../../domain/push/device';
 import { Database } from './core/database';
 import { createFunctions } from './createFunctions';
 import { createApnsChannel } from './push/apnsChannel';
-import { createFcmChannel } from './push/fcmChannel';
+import { createFcmChannel, FCM_AGENT_OPTIONS } from './push/fcmChannel';
 import { createPushSender, type PushChannel } from './push/pushSender';
 import {
   apnsKey,
@@ -26,9 +27,9 @@ const MICROSOFT_KEYS_URL = new URL(
   'https://login.microsoftonline.com/organizations/discovery/v2.0/keys',
 );
 
-const app = initializeApp();
+const app = initializeApp({ httpAgent: new Agent(FCM_AGENT_OPTIONS) });
 
-// A fan-out to Android holds one TLS connection for each phone.
+// A fan-out to Android holds up to 200 TLS connections.
 setGlobalOptions({ memory: '512MiB', secrets: [apnsKey] });
 
 // Logged and not thrown: a missing sign-in or APNs setting must not stop every alarm.

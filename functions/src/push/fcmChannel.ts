@@ -2,6 +2,8 @@ import { withTimeout } from 'es-toolkit';
 import type { App } from 'firebase-admin/app';
 import type { TokenMessage } from 'firebase-admin/messaging';
 import * as logger from 'firebase-functions/logger';
+import type { AgentOptions } from 'node:https';
+import { createSecureContext } from 'node:tls';
 import { getAndroidChannelId } from '../../../domain/push/androidChannels';
 import type { Device } from '../../../domain/push/device';
 import type { PushPayload, SendStatus } from '../../../domain/push/pushGateway';
@@ -9,6 +11,15 @@ import type { PushChannel } from './pushSender';
 
 /** Outlasts the SDK's own 7 s of retries after a 503, so that a resend cannot overlap them. */
 const SEND_TIMEOUT_MS = 8_000;
+
+/** For the app's `httpAgent`. It keeps connections open for the pushes that follow an alarm. */
+export const FCM_AGENT_OPTIONS: AgentOptions = {
+  keepAlive: true,
+  maxSockets: 200,
+  timeout: 60_000,
+  // Without a shared context, Node builds one for each connection.
+  secureContext: createSecureContext(),
+};
 
 /** Any other error, such as a 429, a 5xx or a timeout, is transient. */
 const PERMANENT_FAILURES: Record<string, SendStatus> = {

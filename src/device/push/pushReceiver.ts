@@ -37,9 +37,9 @@ export function createPushReceiver(services: LocalServices): PushReceiver {
     ]);
   }
 
-  // Also fires for every token request, so an unchanged token must not register again.
+  // Also fires for every token request, so only a change of a known token registers again.
   Notifications.addPushTokenListener(({ data: token }) => {
-    if (token === currentToken) return;
+    if (currentToken === null || token === currentToken) return;
     currentToken = token;
     if (currentAccountId !== null) register(currentAccountId).catch(console.warn);
   });

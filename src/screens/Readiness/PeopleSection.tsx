@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { ROLE_LABELS } from '../../../domain/accounts/account';
 import { isUnreachable, REACH_GAP_LABELS, type ReachGap } from '../../../domain/push/reachGap';
 import type { PersonReadiness, ReadinessReport } from '../../../domain/push/readiness';
-import { matchesSearch } from '../../../domain/text';
+import { joinDetails, matchesSearch } from '../../../domain/text';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Chip, ChipRow } from '../../components/Chip';
@@ -33,14 +33,13 @@ function PersonRow({ person, report }: Props & { person: PersonReadiness }): Rea
   const theme = useTheme();
   const { gap, last_opened_at: lastOpenedAt } = person;
   const tone = isUnreachable(person) ? 'danger' : 'caution';
-  const facts = [ROLE_LABELS[person.role], getSchoolCaption(report, person.school_id)];
   return (
     <RecordRow
       title={person.name}
       stripeColor={theme[tone]}
       badges={<Badge label={REACH_GAP_LABELS[gap]} tone={tone} />}
       lines={[
-        facts.filter(Boolean).join(' · '),
+        joinDetails(ROLE_LABELS[person.role], getSchoolCaption(report, person.school_id)),
         person.email,
         lastOpenedAt !== null &&
           gap === 'dormant' &&

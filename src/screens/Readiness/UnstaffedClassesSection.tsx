@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ReadinessReport } from '../../../domain/push/readiness';
+import { formatPeriod } from '../../../domain/rollCalls/rollCall';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { EmptyState } from '../../components/ListStates';
@@ -25,7 +26,7 @@ export function UnstaffedClassesSection({ report }: { report: ReadinessReport })
           <RecordRow
             key={id}
             title={name}
-            lines={[period && `Period: ${period}`, getSchoolCaption(report, school_id)]}
+            lines={[period && formatPeriod(period), getSchoolCaption(report, school_id)]}
             stripeColor={theme.caution}
             badges={<Badge label="No staff" tone="caution" />}
           />

@@ -1,9 +1,11 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports */
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+import { phone } from './notificationsMock';
 
 globalThis.fetch = nodeFetch;
 configure({ asyncUtilTimeout: 30_000 });
+beforeEach(() => phone.reset());
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -32,6 +34,11 @@ jest.mock('expo-crypto', () => {
         .digest(options?.encoding ?? 'hex'),
   };
 });
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { executionEnvironment: 'bare', expoConfig: { version: '1.0.0', scheme: 'musterbell' } },
+}));
 jest.mock('expo-audio', () => {
   const player = { replace: jest.fn(), play: jest.fn(), pause: jest.fn() };
   return { createAudioPlayer: () => player, setAudioModeAsync: jest.fn(async () => {}) };

@@ -13,11 +13,16 @@ import { ports } from '../../support/ports';
 const { DistrictBuilder } = requireInNode('dev/sample/districtBuilder.ts');
 export const { db } = requireInNode('dev/functions/devServices.ts').createDevServices(ports);
 
-afterEach(async () => {
+/** Stops the app and keeps what it has stored. */
+export async function closeApp() {
   cleanup();
   await Promise.all(getApps().map(deleteApp));
-  // Lets redux-persist finish its throttled writes before the storage is cleared.
+  // Lets redux-persist finish its throttled writes.
   await delay(1_000);
+}
+
+afterEach(async () => {
+  await closeApp();
   await AsyncStorage.clear();
   jest.clearAllMocks();
 });
