@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { roleSchema } from '../accounts/account';
+import { actionTypeSchema } from '../actions/actionType';
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -8,8 +9,8 @@ import {
   idSchema,
   TEXT_LIMITS,
 } from '../fields';
-import { actionTypeSchema } from '../actions/actionType';
 import { timezoneSchema } from '../schools/school';
+import { toOptionalText } from '../text';
 
 const MAX_COPY_TARGET_COUNT = 500;
 const MAX_CLASSES_PER_STUDENT = 100;
@@ -19,9 +20,7 @@ function createNullableTextSchema(
   label: string,
   maxLength: number,
 ): z.ZodType<string | null, string | null> {
-  return createTextSchema(label, maxLength)
-    .nullable()
-    .transform((text) => text || null);
+  return createTextSchema(label, maxLength).nullable().transform(toOptionalText);
 }
 
 export const schoolFormSchema = z.object({

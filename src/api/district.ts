@@ -8,11 +8,9 @@ import {
   type Student,
 } from '../../domain/schools/roster';
 import { districtsCollection, type District } from '../../domain/schools/school';
+import { sortByName } from '../../domain/text';
 import type { Backend } from './backend';
 import { buildQuery, fetchDocument, fetchDocuments, getDocumentRef } from './documents';
-
-/** Orders "Grade 2" before "Grade 10". */
-const collator = new Intl.Collator('en-US', { numeric: true });
 
 export function fetchDistrict(backend: Backend, districtId: string): Promise<District | null> {
   return fetchDocument(getDocumentRef(backend, districtsCollection, districtId));
@@ -24,7 +22,7 @@ export async function fetchSchoolAccounts(
   scope: SchoolScope,
 ): Promise<Account[]> {
   const accounts = await fetchDocuments(buildQuery(backend, accountsCollection, scope));
-  return accounts.sort((a, b) => collator.compare(a.display_name, b.display_name));
+  return sortByName(accounts, (account) => account.display_name);
 }
 
 /** The school's classes by name, including inactive ones. */
@@ -33,7 +31,7 @@ export async function fetchSchoolClasses(
   scope: SchoolScope,
 ): Promise<ClassGroup[]> {
   const classes = await fetchDocuments(buildQuery(backend, classGroupsCollection, scope));
-  return classes.sort((a, b) => collator.compare(a.name, b.name));
+  return sortByName(classes, (classGroup) => classGroup.name);
 }
 
 /** The class's students by last name, including inactive ones. */
@@ -45,5 +43,5 @@ export async function fetchClassStudents(
   const students = await fetchDocuments(
     buildQuery(backend, studentsCollection, getSchoolScope(classGroup), isInClass),
   );
-  return students.sort((a, b) => collator.compare(a.last_first_key, b.last_first_key));
+  return sortByName(students, (student) => student.last_first_key);
 }

@@ -1,6 +1,7 @@
 import { rawTimeZones } from '@vvo/tzdb';
 import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { joinDetails } from '../../../domain/text';
 import { PickerField } from './PickerField';
 
 // The United States comes first, so that most districts need no search.
@@ -8,15 +9,16 @@ const OPTIONS = sortBy(rawTimeZones, [(zone) => (zone.countryCode === 'US' ? 0 :
   (zone) => ({
     id: zone.name,
     title: formatZone(zone.name, zone.alternativeName),
-    caption: `${zone.countryName}: ${zone.mainCities.slice(0, 3).join(', ')}`,
+    caption: joinDetails(zone.name, zone.mainCities.slice(0, 3).join(', ')),
   }),
 );
 
 function formatZone(name: string, commonName: string): string {
-  return `${commonName} (${name.replaceAll('_', ' ')})`;
+  const city = name.split('/').at(-1)?.replaceAll('_', ' ');
+  return `${commonName} (${city})`;
 }
 
-/** Such as "Central Time (America/Chicago)". */
+/** Such as "Central Time (Chicago)". */
 export function formatTimezone(name: string): string {
   const zone = rawTimeZones.find(({ group }) => group.includes(name));
   return zone ? formatZone(name, zone.alternativeName) : name;

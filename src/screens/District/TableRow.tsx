@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../../domain/text';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -23,12 +24,11 @@ interface Props {
 export function TableRow({ title, subtitle, details, tone, badges, onPress }: Props): ReactNode {
   const stripeColor = useTheme()[tone];
   const isWide = useIsWide();
-  const detailTexts = details.filter(Boolean);
   if (!isWide) {
     return (
       <RecordRow
         title={title}
-        lines={[subtitle, detailTexts.join(' · ')]}
+        lines={[subtitle, joinDetails(...details)]}
         stripeColor={stripeColor}
         badges={badges}
         onPress={onPress}
@@ -47,7 +47,7 @@ export function TableRow({ title, subtitle, details, tone, badges, onPress }: Pr
           )}
         </View>
         <AppText variant="caption" tone="secondary" style={styles.detailColumn}>
-          {detailTexts.join('\n')}
+          {details.filter(Boolean).join('\n')}
         </AppText>
         <View style={styles.badgeColumn}>{badges}</View>
         <Icon name="chevron-forward" tone="secondary" size={18} />

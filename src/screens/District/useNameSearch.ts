@@ -1,10 +1,10 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
-import { useEffect, useState } from 'react';
 import type { Collection, Identified } from '../../../domain/collection';
 import { normalizeForSearch } from '../../../domain/text';
 import { buildQuery } from '../../api/documents';
 import { fetchSearchPage, type PrefixRange } from '../../api/prefixSearch';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useServices } from '../../hooks/useServices';
 import { DISTRICT_QUERY_KEY } from './districtQueries';
 import type { ListSource } from './RecordList';
@@ -26,22 +26,13 @@ interface Options<Doc> {
   searchText: string;
 }
 
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
-}
-
 /** Pages through the documents in which one of `fields` starts with `searchText`. */
 export function useNameSearch<Doc extends Identified>(
   collection: Collection<Doc>,
   { filters, fields, searchText }: NoInfer<Options<Doc>>,
 ): ListSource<Doc> {
   const { backend } = useServices();
-  const text = useDebouncedText(searchText.trim());
+  const text = useDebouncedValue(searchText.trim(), DEBOUNCE_MS);
   const firstRanges = (text ? fields : fields.slice(0, 1)).map((field): PrefixRange<Doc> => ({
     field,
     prefix: PREFIX_BUILDERS[field](text),

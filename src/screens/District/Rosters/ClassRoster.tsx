@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { formatClassDetails } from '../../../../domain/rollCalls/rollCall';
 import type { ClassGroup, Student } from '../../../../domain/schools/roster';
-import { formatCount } from '../../../../domain/text';
+import { formatCount, joinDetails } from '../../../../domain/text';
 import { Button } from '../../../components/Button';
 import { ScreenFooter } from '../../../components/layout/Screen';
 import { EmptyState } from '../../../components/ListStates';
@@ -30,10 +30,7 @@ export function ClassRoster({ classGroup, onDeleted }: Props): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
   const [editedStudent, setEditedStudent] = useState<Student | null>(null);
   const activeCount = students.data?.filter((student) => student.active).length;
-  const details = [
-    homeroom_staff_id ? homeroomName : 'No homeroom staff',
-    formatClassDetails(classGroup),
-  ];
+  const staffText = homeroom_staff_id ? homeroomName : 'No homeroom staff';
 
   return (
     <>
@@ -45,7 +42,7 @@ export function ClassRoster({ classGroup, onDeleted }: Props): ReactNode {
               <MenuRow
                 icon="easel"
                 title="Class details"
-                caption={details.filter(Boolean).join(' · ')}
+                caption={joinDetails(staffText, formatClassDetails(classGroup))}
                 onPress={() => setIsEditing(true)}
               />
             </MenuGroup>

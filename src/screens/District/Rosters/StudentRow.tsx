@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { formatGrade } from '../../../../domain/rollCalls/rosterStudent';
 import { formatStudentName, type Student } from '../../../../domain/schools/roster';
+import { joinDetails } from '../../../../domain/text';
 import { Badge } from '../../../components/Badge';
 import type { Tone } from '../../../config/theme';
 import { TableRow } from '../TableRow';
@@ -21,11 +22,10 @@ interface Props {
 export function StudentRow({ student, homeClassName, onPress }: Props): ReactNode {
   const { grade, source_id } = student;
   const problem = getRosterProblem(student);
-  const identifiers = [formatGrade(grade), source_id && `ID ${source_id}`];
   return (
     <TableRow
       title={formatStudentName(student)}
-      details={[homeClassName, identifiers.filter(Boolean).join(' · ')]}
+      details={[homeClassName, joinDetails(formatGrade(grade), source_id && `ID ${source_id}`)]}
       tone={problem?.tone ?? 'safe'}
       badges={problem && <Badge {...problem} />}
       onPress={onPress}
