@@ -5,6 +5,7 @@ import { getPorts, getUrl } from './addresses';
 import { createDevServices } from './functions/devServices';
 import { seedSampleDistrict } from './sample/seedSampleDistrict';
 import { EXPO_ENVIRONMENT } from './stack/expoEnvironment';
+import { runWithoutTriggers } from './stack/runWithoutTriggers';
 import { startBackend } from './stack/startBackend';
 
 const SWEEP_INTERVAL_MS = 15_000;
@@ -36,7 +37,7 @@ async function runDevStack(): Promise<void> {
   // The emulator never fires schedules.
   const sweepTimer = setInterval(() => runSweep(services).catch(console.error), SWEEP_INTERVAL_MS);
   try {
-    await seedSampleDistrict(services);
+    await runWithoutTriggers(ports, () => seedSampleDistrict(services));
     if (!shutdown.signal.aborted) await serveApp(shutdown.signal);
   } finally {
     clearInterval(sweepTimer);

@@ -24,7 +24,7 @@ export function endEvent(
     const batch = db.createBatch();
     batch.update(eventsCollection, event.id, changes, unchanged);
     if (!event.is_drill) batch.delete(eventLocksCollection, getEventLockId(event));
-    writePendingReport(batch, event, event.id);
+    writePendingReport(batch, event);
     await commitAndNotify(context, batch, { kind: 'end', event, actorId: caller.id }, event.id);
   });
 }

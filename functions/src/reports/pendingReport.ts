@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { getSchoolScope, type SchoolScope } from '../../../domain/accounts/permissions';
+import { getSchoolScope } from '../../../domain/accounts/permissions';
 import { defineCollection } from '../../../domain/collection';
+import type { SafetyEvent } from '../../../domain/events/event';
 import { schoolDocumentSchema } from '../../../domain/fields';
 import type { Writer } from '../core/database';
 
@@ -11,11 +12,11 @@ export const pendingReportsCollection = defineCollection(
   schoolDocumentSchema.extend({ event_id: z.string() }),
 );
 
-/** Commit it with the end of event `eventId`, or with a later change to its students' tally. */
-export function writePendingReport(writer: Writer, scope: SchoolScope, eventId: string): void {
+/** Commit it with the end of `event`, or with a later change to its students' tally. */
+export function writePendingReport(writer: Writer, event: SafetyEvent): void {
   writer.create(pendingReportsCollection, {
-    ...getSchoolScope(scope),
+    ...getSchoolScope(event),
     id: randomUUID(),
-    event_id: eventId,
+    event_id: event.id,
   });
 }

@@ -1,12 +1,13 @@
 import type { SchoolScope } from '../../../domain/accounts/permissions';
 import type { SightingRequest } from '../../../domain/rollCalls/rollCallsCallable';
-import { sightingsCollection } from '../../../domain/rollCalls/sighting';
+import { sightingsCollection, type Sighting } from '../../../domain/rollCalls/sighting';
 import { studentsCollection } from '../../../domain/schools/roster';
 import type { CallerContext } from '../core/callable';
 import { isAlreadyExists } from '../core/conflicts';
 import type { Database } from '../core/database';
 import { createRefusal, requireInScope } from '../core/refusal';
 import { loadEvent, requireActive } from '../events/loadEvent';
+import { writePendingReport } from '../reports/pendingReport';
 
 async function isStudentAtSchool(
   db: Database,
@@ -38,6 +39,7 @@ export async function reportSighting(
     reported_at: getTime(),
     is_withdrawn: false,
   });
+  if (event.state === 'ended') writePendingReport(batch, event);
   try {
     await batch.commit();
   } catch (error) {
@@ -45,21 +47,34 @@ export async function reportSighting(
   }
 }
 
+async function updateSighting(
+  context: CallerContext,
+  sighting: Sighting,
+  changes: Partial<Sighting>,
+): Promise<void> {
+  const { data: event } = await loadEvent(context, sighting.event_id);
+  const batch = context.db.createBatch().update(sightingsCollection, sighting.id, changes);
+  if (event.state === 'ended') writePendingReport(batch, event);
+  await batch.commit();
+}
+
 export async function matchSighting(
-  { db, caller }: CallerContext,
+  context: CallerContext,
   { sighting_id, student_id }: { sighting_id: string; student_id: string },
 ): Promise<void> {
+  const { db, caller } = context;
   const sighting = requireInScope(caller, await db.get(sightingsCollection, sighting_id));
   if (!(await isStudentAtSchool(db, student_id, sighting))) {
     throw createRefusal('failed-precondition', 'That student is not at this school.');
   }
-  await db.createBatch().update(sightingsCollection, sighting.id, { student_id }).commit();
+  await updateSighting(context, sighting, { student_id });
 }
 
 export async function withdrawSighting(
-  { db, caller }: CallerContext,
+  context: CallerContext,
   { sighting_id }: { sighting_id: string },
 ): Promise<void> {
+  const { db, caller } = context;
   const sighting = requireInScope(caller, await db.get(sightingsCollection, sighting_id));
-  await db.createBatch().update(sightingsCollection, sighting.id, { is_withdrawn: true }).commit();
+  await updateSighting(context, sighting, { is_withdrawn: true });
 }

@@ -12,6 +12,7 @@ import type { CallerContext } from '../core/callable';
 import { retryOnConflict } from '../core/conflicts';
 import type { Batch } from '../core/database';
 import { createAccessRefusal, createRefusal } from '../core/refusal';
+import { writePendingReport } from '../reports/pendingReport';
 import { loadCurrentRosters } from './refreshOpenRollCalls';
 
 function getKnownStudentIds({ roster, removed_students }: RollCall): string[] {
@@ -78,6 +79,7 @@ export function submitRollCall(context: CallerContext, request: SubmitRequest): 
       state === 'open' ? loadCurrentRosters(db, school_id, [stored.data]) : [],
     ]);
     const batch = db.createBatch();
+    if (event?.state === 'ended') writePendingReport(batch, event);
     const problem = findSubmissionProblem(current, caller.id, marks);
     if (problem !== null) {
       const refused = {

@@ -1,0 +1,11 @@
+import { isParticipant } from '../../../domain/accounts/permissions';
+import { schoolsCollection, type School } from '../../../domain/schools/school';
+import type { CallerContext } from '../core/callable';
+import { createAccessRefusal } from '../core/refusal';
+
+/** Reads a school that the caller takes part in. */
+export async function loadSchool({ db, caller }: CallerContext, schoolId: string): Promise<School> {
+  const school = await db.get(schoolsCollection, schoolId);
+  if (school && isParticipant(caller, { ...school, school_id: schoolId })) return school;
+  throw createAccessRefusal();
+}
