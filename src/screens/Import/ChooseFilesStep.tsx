@@ -14,7 +14,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { StepHeadline } from './StepHeadline';
 
-const FORMAT_NAMES = ['OneRoster', 'School Data Sync', 'Clever', 'CSV', 'Excel'];
+const FORMAT_NAMES = ['OneRoster', 'School Data Sync', 'Clever', 'CSV or Excel list'];
 
 function saveTemplate(kind: ListKind): Promise<void> {
   return saveTextFile(`musterbell-${kind}.csv`, 'text/csv', createListTemplate(kind));

@@ -4,7 +4,7 @@ import { directoryCollection } from '../../../domain/accounts/directory';
 import { devicesCollection } from '../../../domain/push/device';
 import { UNNAMED_SCHOOL_ID } from '../../../domain/rosterImport/preview';
 import { studentsCollection } from '../../../domain/schools/roster';
-import { writeStaffList } from '../../support/rosters/formatWriters';
+import { writeOneRoster, writeStaffList } from '../../support/rosters/formatWriters';
 import { createTestServer } from '../../support/testServer';
 import { createImportedFixture, createImportFixture } from './importFixture';
 
@@ -126,6 +126,12 @@ describe('students', () => {
     expect((await previewImport()).schools[0].students_without_class).toEqual(['Zoë Muñoz']);
     await applyImport();
     expect(await findStored('Zoë')).toMatchObject({ active: true, class_id: null });
+  });
+
+  test('an enrolments file without rows keeps the classes', async () => {
+    const { source, listChanges } = await createImportedFixture(server);
+    const tables = { ...writeOneRoster(source), 'enrollments.csv': 'classSourcedId,userSourcedId' };
+    expect(await listChanges({ tables })).toEqual([]);
   });
 
   test('a list without a class column keeps the classes', async () => {

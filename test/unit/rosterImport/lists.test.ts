@@ -40,6 +40,7 @@ test.each([
   ['mixed line ends', CLEAN_LIST.replace('\n', '\r\n')],
   ['empty rows', CLEAN_LIST.replaceAll('\n', '\n\n , ,\n')],
   ['a title above the header', `Class list, spring, 2027, final\n\n${replaceDelimiter('\t')}`],
+  ['labels above the header', `School:,Juniper,Teacher:,Walsh,Grade:,4,Room:,12\n${CLEAN_LIST}`],
   ['a totals row', `${CLEAN_LIST}Total,2,\n`],
   ['a repeated header', `${CLEAN_LIST}Student ID,Name,Class\n`],
 ])('a list with %s gives the clean result', async (_variant, content) => {
@@ -118,6 +119,11 @@ test('a corrected mapping replaces the guess', async () => {
   const mapping = { kind: 'students', columns: { firstName: 1, lastName: 0 } };
   const { students } = await readList('Apellido;Nombre\nCruz;Ana\n', mapping);
   expect(students).toMatchObject([{ firstName: 'Ana', lastName: 'Cruz' }]);
+});
+
+test('two spellings of a class are one class', async () => {
+  const { classes } = await readList('Name,Class\nAna,Mr. O’Neil – 4A\nBo,mr oneil 4a\n');
+  expect(classes).toMatchObject([{ name: 'Mr. O’Neil – 4A' }]);
 });
 
 test('namesakes without ids stay apart', async () => {

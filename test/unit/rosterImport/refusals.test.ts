@@ -85,6 +85,7 @@ test.each([
   ['a list without rows', { 'list.csv': 'ID,Name\n' }, 'no staff or students'],
   ['an unclosed quote', { 'list.csv': 'ID,Name\n1,"Ana\n2,Bo' }, 'line 2: a quotation mark'],
   ['an id in exponent notation', { 'list.csv': 'ID,Name\n6.11E+61,Ana' }, 'ID column as text'],
+  ['an id with a decimal point', { 'list.csv': 'ID,Name\n88516.0,Ana' }, 'ID column as text'],
   ['a numeric status', { 'list.csv': 'Name,Status\nAna,0' }, 'line 2: the status “0”'],
 ])('%s is refused with its cause', async (_case, files, expectedMessage) => {
   await expect(readFiles(files)).rejects.toThrow(expectedMessage);

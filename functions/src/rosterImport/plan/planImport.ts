@@ -46,6 +46,11 @@ export function planImport(
   const listedClasses = planListedClasses(termRoster.classes, context, accounts);
   const classSchoolIds = new Set(roster.classes.map((item) => getSchoolId(item.schoolSourceId)));
   const classes = planAllClasses(listedClasses, context, classSchoolIds);
-  const students = planStudents(termRoster, context, listedClasses, classSchoolIds);
+  const enrolmentSchoolIds = new Set(
+    roster.students
+      .flatMap((student) => student.enrolments)
+      .map(({ sourceClass }) => getSchoolId(sourceClass.schoolSourceId)),
+  );
+  const students = planStudents(termRoster, context, listedClasses, enrolmentSchoolIds);
   return { roster, district, terms, schools, staff, classes, students };
 }

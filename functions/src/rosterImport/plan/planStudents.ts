@@ -24,12 +24,12 @@ function allocateId({ schoolId, student }: Placement, usedIds: Set<string>): str
   return id;
 }
 
-/** `classSchoolIds` are the schools for which the file lists classes. */
+/** Students keep their classes outside `enrolmentSchoolIds`, where the file lists no enrolment. */
 export function planStudents(
   { students, unreadableStudentIds }: Roster,
   context: PlanContext,
   plannedClasses: PlannedClasses,
-  classSchoolIds: Set<string>,
+  enrolmentSchoolIds: Set<string>,
 ): PlannedRecord<Student>[] {
   const { district, getSchoolId } = context;
   const coveredSchoolIds = new Set(students.map((student) => getSchoolId(student.schoolSourceId)));
@@ -43,7 +43,7 @@ export function planStudents(
   function getClassIds({ classes, schoolId }: Placement, before: Student | undefined): string[] {
     const storedIds = before?.school_id === schoolId ? listClassIds(before) : [];
     const keptIds = storedIds.filter(
-      (id) => manualClassIds.has(id) || !classSchoolIds.has(schoolId),
+      (id) => manualClassIds.has(id) || !enrolmentSchoolIds.has(schoolId),
     );
     const listedIds = orderBy(classes, ['isHomeroom'], ['desc']).flatMap(
       (sourceClass) => plannedClasses.get(sourceClass)?.after.id ?? [],

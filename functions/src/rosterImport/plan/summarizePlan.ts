@@ -5,6 +5,7 @@ import type {
   SchoolPreview,
 } from '../../../../domain/rosterImport/preview';
 import { formatStudentName } from '../../../../domain/schools/roster';
+import { sortByName } from '../../../../domain/text';
 import { getStart } from '../read/dateRanges';
 import { formatProblem } from '../read/roster';
 import {
@@ -62,7 +63,7 @@ function summarizeSchools(plan: ImportPlan, activeEventSchoolIds: Set<string>): 
     if (!after.active || after.class_id !== null) continue;
     previews.get(after.school_id)?.students_without_class.push(formatStudentName(after));
   }
-  return sortBy([...previews.values()], ['name']);
+  return sortByName([...previews.values()], ({ name }) => name);
 }
 
 export function summarizePlan(plan: ImportPlan, activeEventSchoolIds: Set<string>): ImportPreview {

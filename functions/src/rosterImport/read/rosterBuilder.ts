@@ -14,8 +14,8 @@ export const REASONS = {
   duplicateId: 'An earlier row has the same ID with different details.',
 } as const;
 
-/** How a spreadsheet rewrites a long id, such as 6.11E+61. The id 611e59 does not match. */
-const EXPONENT_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
+/** An id that a spreadsheet formatted as a number: 6.11E+61, 88516.0 or 88,516, but not 611e59. */
+const FORMATTED_NUMBER_PATTERN = /^(\d([.,]\d+)?E\+\d+|\d+\.0|\d{1,3}(,\d{3})+)$/i;
 
 function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
@@ -80,7 +80,7 @@ export class RosterBuilder {
     fields: Omit<SourceStudent, 'enrolments'>,
   ): SourceStudent | undefined {
     const { sourceId, schoolSourceId } = fields;
-    if (EXPONENT_PATTERN.test(sourceId)) {
+    if (FORMATTED_NUMBER_PATTERN.test(sourceId)) {
       throw new RosterFileError(
         `${row.file}, line ${row.line}: a spreadsheet has turned the ID into the number ${sourceId}. Export it again with the ID column as text.`,
       );

@@ -1,4 +1,4 @@
-import { maxBy, uniq } from 'es-toolkit';
+import { orderBy, uniq } from 'es-toolkit';
 import { cleanCell, toKeyword } from './cells';
 import { createNotATableError, getFileName, readGrids, type Grid } from './grids';
 import { RosterFileError } from './rosterFileError';
@@ -37,7 +37,14 @@ export function hasContent(cells: string[]): boolean {
   return cells.some((cell) => cell.trim() !== '');
 }
 
+/** True for a title row such as `School:, Juniper Hill, Grade:, 4`. */
+function isLabelValueRow(cells: string[]): boolean {
+  const [first, second] = cells.map(cleanCell).filter(Boolean);
+  return Boolean(first?.endsWith(':') && second && !second.endsWith(':'));
+}
+
 function scoreHeader(cells: string[], knownKeywords: Set<string>): number {
+  if (isLabelValueRow(cells)) return 0;
   const keywords = uniq(cells.map(toKeyword)).filter(Boolean);
   const knownCount = keywords.filter((keyword) => knownKeywords.has(keyword)).length;
   return knownCount * KNOWN_NAME_SCORE + keywords.length;
@@ -66,7 +73,7 @@ export class Table {
         score: scoreHeader(cells, knownKeywords),
       })),
     );
-    const header = maxBy(candidates, ({ score }) => score);
+    const [header] = orderBy(candidates, ['score', 'index'], ['desc', 'asc']);
     if (!header) throw new RosterFileError(`${getFileName(file)} is empty.`);
     if (header.score < MIN_HEADER_SCORE) throw createNotATableError(file);
     const unreadSheetNames = grids

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import type { ApplyRequest, ImportResult } from '../../../../domain/rosterImport/importCallables';
 import type { ImportPreview } from '../../../../domain/rosterImport/preview';
-import { formatCount } from '../../../../domain/text';
+import { formatCount, joinDetails } from '../../../../domain/text';
 import { getErrorMessage, getRefusal } from '../../../api/errors';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
@@ -50,7 +50,7 @@ export function ReviewStep({ selection, applying, onRestart }: Props): ReactNode
           <MenuRow
             icon="document-text"
             title={files[0] && !files[1] ? files[0].name : formatCount(files.length, 'file')}
-            caption={preview ? `${preview.format_name} · Change` : 'Change'}
+            caption={joinDetails(preview?.format_name, 'Change file')}
             onPress={onRestart}
           />
         </MenuGroup>

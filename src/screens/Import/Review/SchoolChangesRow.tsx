@@ -77,7 +77,7 @@ export function SchoolChangesRow({ school, onMatch }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  counts: { flexDirection: 'row', gap: 8, marginTop: 4 },
+  counts: { flexDirection: 'row', alignItems: 'baseline', gap: 8, marginTop: 4 },
   kind: { minWidth: 76 },
   badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   note: { marginTop: 4 },

@@ -5,7 +5,7 @@ import {
   type ChangeType,
   type SchoolPreview,
 } from '../../../../domain/rosterImport/preview';
-import { formatCount } from '../../../../domain/text';
+import { formatCount, joinDetails } from '../../../../domain/text';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Callout } from '../../../components/Callout';
@@ -66,7 +66,7 @@ export function SchoolChangesSheet({ school, onMatch, onClose }: Props): ReactNo
           <RecordRow
             key={id}
             title={name}
-            lines={[[KIND_LABELS[kind].singular, ...details].join(' · ')]}
+            lines={[joinDetails(KIND_LABELS[kind].singular, ...details)]}
             stripeColor={theme[CHANGE_STYLES[type].tone]}
             badges={<Badge {...CHANGE_STYLES[type]} />}
           />

@@ -3,7 +3,12 @@ import { splitIds } from '../cells';
 import { UNDATED } from '../dateRanges';
 import { isInactive, isPrimary } from '../keywords';
 import { REASONS } from '../rosterBuilder';
-import { getNoSchoolReason, UNKNOWN_ID_REASONS, type TableContext } from './exportState';
+import {
+  formatWithSchoolId,
+  getNoSchoolReason,
+  UNKNOWN_ID_REASONS,
+  type TableContext,
+} from './exportState';
 import type { ExportRow } from './format';
 
 export function readTermRow(row: ExportRow, { state, dateReader }: TableContext): void {
@@ -40,7 +45,7 @@ export function readClassRow(row: ExportRow, context: TableContext): void {
   const reason = findClassProblem(row, context);
   if (reason) {
     skippedClassIds.add(id);
-    return builder.skipRow(row, reason, name);
+    return builder.skipRow(row, reason, formatWithSchoolId(name, row.get('schoolId')));
   }
   const teacherEmails = [row.get('personId'), row.get('alternatePersonId')].flatMap(
     (personId) => staffEmailsById.get(personId) ?? [],

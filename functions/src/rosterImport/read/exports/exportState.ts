@@ -43,3 +43,7 @@ export function getNoSchoolReason(state: ExportState, organizationId: string): s
   if (!state.organizations.has(organizationId)) return UNKNOWN_ID_REASONS.school;
   return 'Does not belong to a school that is imported.';
 }
+
+export function formatWithSchoolId(name: string, organizationId: string): string {
+  return organizationId === '' ? name : `${name} at “${organizationId}”`;
+}

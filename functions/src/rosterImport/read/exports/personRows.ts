@@ -4,6 +4,7 @@ import { getEnd, UNDATED } from '../dateRanges';
 import { isInactive, isPrimary, parseRole } from '../keywords';
 import { REASONS } from '../rosterBuilder';
 import {
+  formatWithSchoolId,
   getNoSchoolReason,
   type ExportState,
   type Membership,
@@ -47,9 +48,10 @@ function getFullName(row: ExportRow): string {
   return `${row.get('firstName')} ${row.get('lastName')}`.trim();
 }
 
-function skipPerson(row: ExportRow, state: ExportState, reason: string): void {
+function skipPerson(row: ExportRow, state: ExportState, reason: string, organizationId = ''): void {
   state.skippedPersonIds.add(row.get('id'));
-  state.builder.skipRow(row, reason, getFullName(row) || row.get('id'));
+  const name = getFullName(row) || row.get('id');
+  state.builder.skipRow(row, reason, formatWithSchoolId(name, organizationId));
 }
 
 function addStudent(row: ExportRow, state: ExportState, membership: Membership): void {
@@ -99,7 +101,7 @@ export function readPersonRow(row: ExportRow, context: TableContext): void {
     if (role === 'student' && !state.organizations.has(organizationId)) {
       state.builder.unreadableStudentIds.add(row.get('id'));
     }
-    return skipPerson(row, state, getNoSchoolReason(state, organizationId));
+    return skipPerson(row, state, getNoSchoolReason(state, organizationId), organizationId);
   }
   if (role === 'student') addStudent(row, state, atSchools[0]);
   else addStaff(row, state, atSchools);

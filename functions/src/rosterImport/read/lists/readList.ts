@@ -16,10 +16,15 @@ import {
 } from './listChecks';
 import { formatPersonName, readPersonName } from './personName';
 
+/** Equal for two spellings of one name, such as "St. Mary’s" and "st marys". */
+function toNameKey(name: string): string {
+  return normalizeForSearch(name.normalize('NFKC').replace(/[.\p{Dash}]/gu, ' '));
+}
+
 /** Returns the school's source id, which is its first spelling in the list. */
 function addSchool(builder: RosterBuilder, row: Row<ListField>): string {
   const name = row.get('school');
-  const key = normalizeForSearch(name);
+  const key = toNameKey(name);
   const school =
     builder.schools.get(key) ?? builder.addSchool(key, name || UNNAMED_SCHOOL_ID, name);
   return school.source_id;
@@ -36,7 +41,7 @@ function addStaff(builder: RosterBuilder, row: Row<ListField>): void {
 
 /** Numbers each occurrence of a name at a school, so that namesakes without an id stay apart. */
 function deriveStudentId(nameCounts: Map<string, number>, schoolId: string, name: string): string {
-  const nameKey = normalizeForSearch(name);
+  const nameKey = toNameKey(name);
   const countKey = `${schoolId}\n${nameKey}`;
   const occurrence = (nameCounts.get(countKey) ?? 0) + 1;
   nameCounts.set(countKey, occurrence);
@@ -57,7 +62,7 @@ function addStudent(
 
   const className = row.get('className');
   if (!student || className === '') return;
-  const classSourceId = `${DERIVED_ID_PREFIX}${normalizeForSearch(className)}`;
+  const classSourceId = `${DERIVED_ID_PREFIX}${toNameKey(className)}`;
   const email = parseEmail(row.get('teacherEmail'));
   const sourceClass = builder.addClass(`${schoolSourceId}\n${classSourceId}`, {
     sourceId: classSourceId,

@@ -1,0 +1,4 @@
+import { describeCollectionAccess } from './support/rulesFixture';
+
+describeCollectionAccess({ name: 'schoolLinks', getters: [] });
+describeCollectionAccess({ name: 'importProgress', getters: [] });
