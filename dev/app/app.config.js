@@ -1,7 +1,10 @@
 const path = require('node:path');
 const { getConfig } = require('expo/config');
 
-const { exp } = getConfig(path.resolve(__dirname, '../..'), { isPublicConfig: true });
+const projectRoot = path.resolve(__dirname, '../..');
+const { exp } = getConfig(projectRoot, { isPublicConfig: true });
 
-// The production config, with its asset paths re-based to this directory.
-module.exports = JSON.parse(JSON.stringify(exp).replaceAll('"./assets/', '"../../assets/'));
+// The production config, with its asset paths made absolute.
+module.exports = JSON.parse(JSON.stringify(exp), (_key, value) =>
+  typeof value === 'string' && value.startsWith('./') ? path.join(projectRoot, value) : value,
+);

@@ -91,7 +91,7 @@ export function PeopleSection({ report }: Props): ReactNode {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <ChipRow label="Reason" isSingleLine>
+      <ChipRow label="Reason">
         {gaps.map((gap) => (
           <Chip
             key={gap}

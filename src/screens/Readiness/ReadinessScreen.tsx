@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { getVisibleScope } from '../../../domain/accounts/permissions';
+import { ErrorCallout } from '../../components/Callout';
 import { Screen, ScreenScroll } from '../../components/layout/Screen';
 import { HeaderButton, ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ErrorState, LoadingState } from '../../components/ListStates';
@@ -38,10 +39,11 @@ export function ReadinessScreen({ route, navigation }: ScreenProps<'Readiness'>)
   return (
     <Screen header={header}>
       <ScreenScroll>
-        {error && <ErrorState error={error} onRetry={() => refetch()} />}
+        {!report && error && <ErrorState error={error} onRetry={() => refetch()} />}
         {!report && !error && <LoadingState />}
         {report && (
           <>
+            <ErrorCallout error={error} />
             <ReachSummary report={report} isRefreshing={isFetching} />
             <SetupWarnings report={report} />
             <SegmentedControl
