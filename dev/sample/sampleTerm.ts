@@ -59,3 +59,9 @@ export const SAMPLE_TERM: SampleEvent[] = [
     helpNote: 'A student on crutches needs a hand on the stairs.',
   },
 ];
+
+export const SPARSE_SAMPLE_TERM: SampleEvent[] = [
+  { type: 'evacuate', reason: 'Fire', countSeconds: 298, notes: { conditions: 'Clear and calm.' } },
+  { type: 'lockdown', countSeconds: 251, notes: { conditions: 'During a passing period.' } },
+  { type: 'evacuate', reason: 'Fire', countSeconds: 377, hasLateRollCall: true },
+];

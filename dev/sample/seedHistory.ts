@@ -17,7 +17,7 @@ import { saveManualDrill, saveTargets } from '../../functions/src/reports/editDr
 import { saveReview, signReport } from '../../functions/src/reports/reviewReport';
 import { addReportedEvent, type EventScript } from './addPastEvent';
 import type { DistrictBuilder } from './districtBuilder';
-import { SAMPLE_TARGETS, SAMPLE_TERM, type SampleEvent } from './sampleTerm';
+import { SAMPLE_TARGETS, SAMPLE_TERM, SPARSE_SAMPLE_TERM, type SampleEvent } from './sampleTerm';
 
 const DAY_MS = 24 * 60 * 60_000;
 const TERM_MS = 120 * DAY_MS;
@@ -100,7 +100,7 @@ async function seedSchoolHistory(
   if (!principal) throw new Error(`Sample school "${school.name}" has no school_admin account.`);
   const context = { ...services, caller: principal };
 
-  for (const [index, sample] of samples.entries()) {
+  async function seedEvent(sample: SampleEvent, index: number): Promise<void> {
     const startTime = getEventTime(school, index, now);
     const script = buildScript({ principal, staff, classGroups, students }, sample, startTime);
     const {
@@ -109,7 +109,7 @@ async function seedSchoolHistory(
       revision,
       ended_at,
     } = await addReportedEvent(services, district, script);
-    if (!sample.notes) continue;
+    if (!sample.notes) return;
     await saveReview(context, {
       event_id,
       review: { ...review, ...sample.notes },
@@ -121,6 +121,7 @@ async function seedSchoolHistory(
     );
   }
 
+  await Promise.all(samples.map(seedEvent));
   const local_date = getLocalDate(getEventTime(school, 0.5, now), school.timezone);
   await saveTargets(context, { school_year: getSchoolYear(local_date), targets: SAMPLE_TARGETS });
   await saveManualDrill(context, {
@@ -146,12 +147,7 @@ export async function seedHistory(
   const schools = await services.db.find(schoolsCollection, { district_id: district.id });
   await Promise.all(
     sortBy(schools, ['name']).map((school, index) =>
-      seedSchoolHistory(
-        services,
-        district,
-        school,
-        index === 0 ? SAMPLE_TERM : SAMPLE_TERM.slice(0, 3),
-      ),
+      seedSchoolHistory(services, district, school, index === 0 ? SAMPLE_TERM : SPARSE_SAMPLE_TERM),
     ),
   );
 }

@@ -19,7 +19,6 @@ import {
 } from '../../../domain/schools/school';
 import { sortByName } from '../../../domain/text';
 import type { CallerContext } from '../core/callable';
-import type { Database } from '../core/database';
 import { createAccessRefusal } from '../core/refusal';
 import type { ServerServices } from '../core/services';
 import { loadSchool } from '../schools/loadSchool';

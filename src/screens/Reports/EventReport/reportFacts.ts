@@ -49,12 +49,15 @@ function describeAllStudents(report: EventReport): Cell {
   if (all_accounted_ms !== null && late_count > 0) {
     return { text: formatElapsed(all_accounted_ms), detail: 'After the end', isFlagged: true };
   }
-  return describeElapsed(all_accounted_ms, formatCounts({ short: total_count - accounted_count }));
+  return describeElapsed(
+    all_accounted_ms,
+    formatCounts({ 'not counted': total_count - accounted_count }),
+  );
 }
 
 export function listTimeFacts(report: EventReport): Fact[] {
   const { first_response_ms, all_accounted_ms, total_count, responded_count } = report.staff;
-  const staffShortfall = formatCounts({ short: total_count - responded_count });
+  const staffShortfall = formatCounts({ 'no response': total_count - responded_count });
   return [
     { label: 'First response', ...describeElapsed(first_response_ms) },
     { label: 'All staff', ...describeElapsed(all_accounted_ms, staffShortfall) },

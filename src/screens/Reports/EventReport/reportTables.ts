@@ -83,7 +83,7 @@ export function buildClassTable(view: ReportView): Block {
     ];
   });
   return createTableBlock(
-    { Class: 40, Marks: 36, 'In after': 24 },
+    { Class: 39, Marks: 34, Received: 27 },
     rows,
     'No roll call was started.',
   );

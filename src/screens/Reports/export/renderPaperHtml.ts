@@ -1,12 +1,10 @@
 import html from 'html-template-tag';
 import { lightTheme } from '../../../config/theme';
-import { drawChart } from '../paper/drawChart';
+import { drawChart, MAX_CHART_WIDTH } from '../paper/drawChart';
 import type { Block, Cell, Fact, PaperDocument, Section, Table } from '../paper/paperDocument';
 import { PRINT_STYLES } from './printStyles';
 
 // `html` escapes each `${string}`. It inserts `$${string}` and arrays as markup.
-
-const CHART_WIDTH = 700;
 
 function renderCell({ text, detail = '', isFlagged }: Cell): string {
   return html`<span class="${isFlagged ? 'flagged' : ''}">${text}</span><small>${detail}</small>`;
@@ -50,7 +48,7 @@ function renderBlock(block: Block): string {
       return renderTable(block.table);
     case 'chart':
       return html`<figure role="img" aria-label="${block.chart.description}">
-        $${drawChart(block.chart, CHART_WIDTH, lightTheme)}
+        $${drawChart(block.chart, MAX_CHART_WIDTH, lightTheme)}
       </figure>`;
     case 'text':
       return html`<p>${block.text}</p>`;

@@ -1,12 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import {
-  formatLocalDate,
-  formatLocalTime,
-  getLocalDate,
-  getLocalTime,
-} from '../../../../domain/reports/localTime';
+import { formatLocalDate, formatLocalTime } from '../../../../domain/reports/localTime';
 import { Button } from '../../../components/Button';
 import { useTheme } from '../../../hooks/useTheme';
 
@@ -27,7 +22,8 @@ export function DateTimeInput({ mode, label, value, onChange }: DateTimeInputPro
     timeZoneName: 'UTC',
     value: new Date(isDate ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`),
     onValueChange(_event: unknown, date: Date): void {
-      onChange(isDate ? getLocalDate(date.getTime(), 'UTC') : getLocalTime(date.getTime(), 'UTC'));
+      const isoText = date.toISOString();
+      onChange(isDate ? isoText.slice(0, 10) : isoText.slice(11, 16));
     },
   };
   if (Platform.OS === 'ios') {

@@ -35,7 +35,8 @@ export function PaperSheet({ paper }: { paper: PaperDocument }): ReactNode {
   return (
     <ThemeContext value={theme}>
       <Card role="article" style={styles.sheet}>
-        <View style={[styles.letterhead, { borderColor: theme.brand }]}>
+        {/* Focusable, so that a keyboard can scroll a sheet that has no controls. */}
+        <View tabIndex={0} style={[styles.letterhead, { borderColor: theme.brand }]}>
           {!theme.isDark && <Logo size={44} />}
           <View style={styles.titles}>
             <AppText variant="heading">{paper.title}</AppText>

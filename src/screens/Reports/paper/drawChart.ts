@@ -3,6 +3,7 @@ import { formatElapsed } from '../../../../domain/time';
 import type { Chart } from './paperDocument';
 
 export const CHART_HEIGHT = 200;
+export const MAX_CHART_WIDTH = 670;
 
 const PLOT = { top: 34, bottom: 176, left: 42, rightInset: 6 };
 const LEGEND_SPACING = 84;

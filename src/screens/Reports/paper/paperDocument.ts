@@ -1,5 +1,7 @@
 import type { Progress } from '../../../../domain/reports/eventReport';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export interface Cell {
   text: string;
   detail?: string;
@@ -54,7 +56,7 @@ export function formatShare(count: number, totalCount: number): string {
 export function formatCounts(countsByLabel: Record<string, number>): string {
   return Object.entries(countsByLabel)
     .filter(([, count]) => count > 0)
-    .map(([label, count]) => `${count.toLocaleString('en-US')} ${label}`)
+    .map(([label, count]) => `${count.toLocaleString('en-US')}${NO_BREAK_SPACE}${label}`)
     .join(' · ');
 }
 
