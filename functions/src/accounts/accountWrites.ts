@@ -60,7 +60,9 @@ export function writeUpdatedAccount(
   devices: Device[],
 ): void {
   writer.set(accountsCollection, addNameKeys(updated));
-  writeDirectoryEntry(writer, updated);
+  if (updated.display_name !== previous.display_name || updated.role !== previous.role) {
+    writeDirectoryEntry(writer, updated);
+  }
   if (updated.email !== previous.email) {
     writer.delete(accountEmailsCollection, getAccountEmailId(previous));
     reserveEmail(writer, updated);
@@ -77,6 +79,7 @@ export function writeUpdatedAccount(
 export function writeAccountDeletion(writer: Writer, account: Account, devices: Device[]): void {
   writer.delete(accountsCollection, account.id);
   writer.delete(accountEmailsCollection, getAccountEmailId(account));
+  if (account.auth_user_id) writer.delete(accountLinksCollection, account.auth_user_id);
   writer.update(directoryCollection, account.id, { display_name: null, role: null });
   for (const device of devices) writer.delete(devicesCollection, device.id);
 }
