@@ -30,6 +30,14 @@ export function getHelpCallId(accountId: string, callId: string): string {
   return `${accountId}_${callId}`;
 }
 
+/** What a call says when it is made from the details of a start. */
+export function getCallDetails({
+  reason,
+  location,
+}: SafetyEvent['details']): Pick<HelpCall, 'note' | 'location'> {
+  return { note: reason, location };
+}
+
 export function createHelpCall(
   event: SafetyEvent,
   fields: Pick<HelpCall, 'id' | 'caller_id' | 'source' | 'note' | 'location' | 'created_at'>,

@@ -1,5 +1,5 @@
 import { eventsCollection, type SafetyEvent } from '../../../domain/events/event';
-import { createHelpCall, helpCallsCollection } from '../../../domain/help/helpCall';
+import { createHelpCall, getCallDetails, helpCallsCollection } from '../../../domain/help/helpCall';
 import { getAlarmKey } from '../../../domain/notifications/notice';
 import { devicesCollection, isDeviceDormant } from '../../../domain/push/device';
 import type { Batch, Versioned } from '../core/database';
@@ -51,11 +51,10 @@ export async function raiseAlarm(
 
   if (event.type === 'assistance') {
     const call = createHelpCall(event, {
-      id: start.id,
+      ...getCallDetails(start.details),
+      id: getAlarmKey(event),
       caller_id: start.started_by,
       source: 'start',
-      note: start.details.reason,
-      location: start.details.location,
       created_at: now,
     });
     batch.set(helpCallsCollection, call);

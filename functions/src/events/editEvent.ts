@@ -1,6 +1,7 @@
 import { isAdministrator } from '../../../domain/accounts/permissions';
 import { eventsCollection } from '../../../domain/events/event';
 import type { EventDetails } from '../../../domain/events/eventDetails';
+import { getCallDetails, helpCallsCollection } from '../../../domain/help/helpCall';
 import { getAlarmKey } from '../../../domain/notifications/notice';
 import type { CallerContext } from '../core/callable';
 import { retryOnConflict } from '../core/conflicts';
@@ -19,7 +20,10 @@ export function setDetails(
       throw createAccessRefusal();
     }
     requireActive(event);
-    await db.createBatch().update(eventsCollection, event_id, { details }, unchanged).commit();
+    const batch = db.createBatch().update(eventsCollection, event_id, { details }, unchanged);
+    const startCall = await db.get(helpCallsCollection, getAlarmKey(event));
+    if (startCall) batch.update(helpCallsCollection, startCall.id, getCallDetails(details));
+    await batch.commit();
   });
 }
 

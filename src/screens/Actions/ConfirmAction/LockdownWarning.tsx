@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { SafetyEvent } from '../../../../domain/events/event';
 import type { EventDetails } from '../../../../domain/events/eventDetails';
+import { getCallDetails } from '../../../../domain/help/helpCall';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { useAppDispatch } from '../../../store/hooks';
@@ -21,8 +22,7 @@ export function LockdownWarning({ lockdown, details }: Props): ReactNode {
     void dispatch(
       chooseStatus(lockdown, {
         status: 'need_help',
-        note: details.reason,
-        location: details.location,
+        ...getCallDetails(details),
       }),
     );
     navigation.dispatch(StackActions.popTo('EventDetail', { eventId: lockdown.id }));

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { SafetyEvent } from '../../../../../domain/events/event';
 import { formatEventDetails, type EventDetails } from '../../../../../domain/events/eventDetails';
+import { getCallDetails } from '../../../../../domain/help/helpCall';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
 import { useAppDispatch } from '../../../../store/hooks';
@@ -22,8 +23,7 @@ export function SendOwnCallButton({ event, details }: Props): ReactNode {
     void dispatch(
       chooseStatus(event, {
         status: 'need_help',
-        note: details.reason,
-        location: details.location,
+        ...getCallDetails(details),
       }),
     );
   }
