@@ -50,14 +50,15 @@ export function listActiveOccurrences(
 ): Occurrence[] {
   const alarm = { key: getAlarmKey(event), actorId: event.last_alarm_by };
   const occurrences: EventOccurrence[] = [
-    { ...alarm, kind: 'start', occurredAt: event.last_alarm_at },
+    // Someone who calls for help joins the audience, but must not then hear the earlier alarm.
+    { ...alarm, kind: 'start', occurredAt: event.last_alarm_at, callerIds: [] },
     { ...alarm, kind: 'mistake', occurredAt: event.mistake_flagged_at },
     ...helpCalls.flatMap(listCallOccurrences),
     ...rollCalls.map(getRollCallOccurrence),
     ...messages.map(getMessageOccurrence),
   ];
   const callerIds = helpCalls.map((call) => call.caller_id);
-  return occurrences.map((occurrence) => ({ ...occurrence, event, callerIds }));
+  return occurrences.map((occurrence) => ({ event, callerIds, ...occurrence }));
 }
 
 export function getEndOccurrence(event: SafetyEvent, helpCalls: readonly HelpCall[]): Occurrence {

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { useTheme } from '../hooks/useTheme';
 
 interface Props extends PropsWithChildren {
@@ -20,10 +21,13 @@ export function Overlay({
   children,
 }: Props): ReactNode {
   const theme = useTheme();
+  // A modal would otherwise cover the event that a tap on a notification opens.
+  const isScreenFocused = useIsScreenFocused();
   const insets = useSafeAreaInsets();
   const colors = { backgroundColor: theme.page, borderColor: theme.border };
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,7 +1,7 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import type { Unsubscribe } from '../services';
-import { reconnect, setForegroundState, setNetworkState } from '../store/slices/connectionSlice';
+import { networkChanged, reconnect, setForegroundState } from '../store/slices/connectionSlice';
 import type { AppDispatch } from '../store/types';
 
 /** A hidden browser tab keeps running and gets no pushes, so it counts as open. */
@@ -9,13 +9,33 @@ function isForeground(status: AppStateStatus): boolean {
   return Platform.OS === 'web' || status !== 'background';
 }
 
-/** Reports network and foreground changes to the store. */
-export function watchConnectivity(dispatch: AppDispatch): Unsubscribe {
+function watchNetwork(dispatch: AppDispatch): Unsubscribe {
   // The reachability probe goes to a Google host that a school's filter may block.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  const stopNetworkListener = NetInfo.addEventListener(({ isConnected }) =>
-    dispatch(setNetworkState(isConnected !== false)),
-  );
+  let previous: NetInfoState | undefined;
+  const stopListener = NetInfo.addEventListener((state) => {
+    const hasNetwork = state.isConnected !== false;
+    // Moving from Wi-Fi to mobile data kills open connections, just as an outage does.
+    const isNewConnection =
+      previous && (previous.isConnected === false || previous.type !== state.type);
+    previous = state;
+    dispatch(networkChanged(hasNetwork));
+    if (hasNetwork && isNewConnection) dispatch(reconnect());
+  });
+  if (Platform.OS !== 'web') return stopListener;
+
+  // In Chromium, NetInfo misses the return of the network on a page that was loaded offline.
+  const refreshState = (): void => void NetInfo.refresh();
+  window.addEventListener('online', refreshState);
+  return () => {
+    stopListener();
+    window.removeEventListener('online', refreshState);
+  };
+}
+
+/** Reports network and foreground changes to the store. */
+export function watchConnectivity(dispatch: AppDispatch): Unsubscribe {
+  const stopNetworkListener = watchNetwork(dispatch);
 
   dispatch(setForegroundState(isForeground(AppState.currentState)));
   const appStateSubscription = AppState.addEventListener('change', (status) => {

@@ -55,7 +55,8 @@ export async function deliverNotification(
   try {
     const audience = await loadAudience(services.db, event);
     const results = await sendToUnsettledDevices(services.push, pending, event, audience);
-    await recordResults(services.db, pending, audience.devices, results);
+    stopLeaseRenewal();
+    await recordResults(services, pending, audience.devices, results);
   } catch (error) {
     logger.error(`Delivery failed for ${pending.id}.`, error);
   } finally {

@@ -13,8 +13,7 @@ const MAX_RETRY_DELAY_MS = 4_000;
 const MAX_STATUS_RETRY_DELAY_MS = 500;
 
 function sendUntilSettled(item: OutboxItem, signal: AbortSignal): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    const maxDelayMs = item.kind === 'status' ? MAX_STATUS_RETRY_DELAY_MS : MAX_RETRY_DELAY_MS;
+  return async (dispatch, getState) => {
     for (let delayMs = FIRST_RETRY_DELAY_MS; !signal.aborted; delayMs *= 2) {
       try {
         const showStoredDocument = await dispatch(sendItem(item, signal));
@@ -23,6 +22,8 @@ function sendUntilSettled(item: OutboxItem, signal: AbortSignal): AppThunk<Promi
         dispatch(itemSent(item));
       } catch (error) {
         const refusal = signal.aborted ? undefined : getRefusal(error)?.user_message;
+        const isUrgent = item.kind === 'status' && getState().connection.hasNetwork;
+        const maxDelayMs = isUrgent ? MAX_STATUS_RETRY_DELAY_MS : MAX_RETRY_DELAY_MS;
         if (refusal === undefined) await delay(Math.min(delayMs, maxDelayMs));
         else if (item.kind === 'receipt') dispatch(itemDiscarded(item.id));
         else dispatch(refusalChanged({ id: item.id, refusal }));
@@ -36,7 +37,6 @@ export function createOutboxSenders(
   account: Account,
   { outbox, connection }: RootState,
 ): Listener[] {
-  if (!connection.hasNetwork) return [];
   return listItemsToSend(outbox.items, account.id).map((item) => ({
     key: `outbox/${item.id}/${connection.reconnectCount}`,
     start: (dispatch) => {

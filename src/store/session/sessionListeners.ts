@@ -1,4 +1,4 @@
-import { debounce, noop, once } from 'es-toolkit';
+import { debounce, once } from 'es-toolkit';
 import type { Account } from '../../../domain/accounts/account';
 import { getAccessKey } from '../../../domain/accounts/permissions';
 import { listenToAccount } from '../../api/accounts';
@@ -46,11 +46,9 @@ function createAccountListener(current: Account): Listener {
 function createAuthUserListener(account: Account): Listener {
   return {
     key: 'authUser',
-    start: (dispatch, _getState, { backend, push }) =>
+    start: (dispatch, _getState, { backend }) =>
       listenToAuthUser(backend, (uid) => {
-        if (uid === account.auth_user_id) return;
-        dispatch(sessionExpired());
-        push.unregister().catch(noop);
+        if (uid !== account.auth_user_id) dispatch(sessionExpired());
       }),
   };
 }

@@ -31,6 +31,8 @@ export const connectionSlice = createSlice({
       state.hasNetwork = payload;
     },
     serverReachabilityChanged(state, { payload }: PayloadAction<boolean>) {
+      // Reaching the server again overrules a system that still reports no network.
+      if (payload && !state.isServerReachable) state.hasNetwork = true;
       state.isServerReachable = payload;
     },
     reconnectStarted(state) {
@@ -45,9 +47,8 @@ export const connectionSlice = createSlice({
   },
 });
 
-const { networkChanged, reconnectStarted, foregroundChanged, clockOffsetMeasured } =
-  connectionSlice.actions;
-export const { serverReachabilityChanged } = connectionSlice.actions;
+const { reconnectStarted, foregroundChanged, clockOffsetMeasured } = connectionSlice.actions;
+export const { networkChanged, serverReachabilityChanged } = connectionSlice.actions;
 
 export function selectIsOffline({ connection }: RootState): boolean {
   return !connection.hasNetwork || !connection.isServerReachable;
@@ -70,16 +71,8 @@ export function reconnect(): AppThunk {
   return (dispatch, getState, { backend }) => {
     if (getState().session.account === null) return;
     dispatch(reconnectStarted());
-    void restartConnection(backend);
+    restartConnection(backend).catch(console.warn);
     void dispatch(checkSession());
-  };
-}
-
-export function setNetworkState(hasNetwork: boolean): AppThunk {
-  return (dispatch, getState) => {
-    if (hasNetwork === getState().connection.hasNetwork) return;
-    dispatch(networkChanged(hasNetwork));
-    if (hasNetwork) dispatch(reconnect());
   };
 }
 

@@ -20,7 +20,7 @@ import { PinnedInstruction } from './conversation/PinnedInstruction';
 import { EventHeader } from './EventHeader';
 import { EventNotices } from './EventNotices';
 import { EventSummary } from './EventSummary';
-import { HelpCalls } from './help/HelpCalls';
+import { OthersHelpCalls } from './help/HelpCalls';
 import { StatusPanel } from './status/StatusPanel';
 import { StatusShortcut } from './status/StatusShortcut';
 import { useEventScroll } from './useEventScroll';
@@ -30,12 +30,15 @@ const KEYBOARD_CLEARANCE = 160;
 
 type Props = ScreenProps<'EventDetail'>;
 
-function EventDetail({ event, route, navigation }: Props & { event: SafetyEvent }): ReactNode {
+function EventDetail({ event, route }: Props & { event: SafetyEvent }): ReactNode {
   const insets = useSafeAreaInsets();
   const isAdmin = isAdministrator(useAccount(), event);
-  const segment = (isAdmin && route.params.segment) || 'conversation';
-  const [opensAtSegment] = useState(route.params.segment);
-  const { scrollRef, ...scroll } = useEventScroll(segment, opensAtSegment === 'conversation');
+  const { params } = route;
+  // A choice lasts until the screen is navigated to again, as by a tap on a notification.
+  const [choice, setChoice] = useState({ params, segment: params.segment });
+  const requestedSegment = choice.params === params ? choice.segment : params.segment;
+  const segment = (isAdmin && requestedSegment) || 'conversation';
+  const { scrollRef, ...scroll } = useEventScroll(segment, params);
   const wasActivated = event.activated_at !== null;
   const showsConversation = wasActivated && segment === 'conversation';
 
@@ -50,19 +53,19 @@ function EventDetail({ event, route, navigation }: Props & { event: SafetyEvent 
           contentContainerStyle={SCREEN_CONTENT}
         >
           <View style={styles.section} onLayout={scroll.onSummaryLayout}>
-            <EventNotices event={event} arrival={route.params} />
+            <EventNotices event={event} arrival={params} />
             <EventSummary event={event} />
           </View>
           <StatusPanel event={event} />
           <PinnedInstruction event={event} />
-          <HelpCalls event={event} />
+          <OthersHelpCalls event={event} />
           <EventControls event={event} />
           {wasActivated && isAdmin && (
             <SegmentedControl
               label="Section"
               options={{ conversation: 'Conversation', accountability: 'Accountability' }}
               value={segment}
-              onChange={(chosen) => navigation.setParams({ segment: chosen })}
+              onChange={(chosen) => setChoice({ params, segment: chosen })}
             />
           )}
           {wasActivated && !isAdmin && <SectionLabel>Conversation</SectionLabel>}

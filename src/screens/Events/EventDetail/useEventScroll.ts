@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, ScrollViewProps } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import type { EventSegment } from '../../navigation/routes';
+import type { EventSegment, StackRoutes } from '../../navigation/routes';
 import { STATUS_BUTTON_HEIGHT } from './status/StatusPanel';
 
 const END_TOLERANCE = 32;
@@ -22,7 +22,10 @@ interface EventScroll {
 }
 
 /** Follows new messages only for a reader who has gone to the end of the conversation. */
-export function useEventScroll(segment: EventSegment, opensAtEnd: boolean): EventScroll {
+export function useEventScroll(
+  segment: EventSegment,
+  arrival: StackRoutes['EventDetail'],
+): EventScroll {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const metrics = useRef({
     offset: 0,
@@ -30,9 +33,15 @@ export function useEventScroll(segment: EventSegment, opensAtEnd: boolean): Even
     contentHeight: 0,
     summaryHeight: Infinity,
   });
-  const isFollowing = useRef(opensAtEnd);
+  const isFollowing = useRef(false);
   const [isPastStatus, setIsPastStatus] = useState(false);
   const [isAtEnd, setIsAtEnd] = useState(false);
+
+  useEffect(() => {
+    isFollowing.current = arrival.segment === 'conversation';
+    if (isFollowing.current) scrollRef.current?.scrollToEnd({ animated: false });
+    else scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [arrival]);
 
   useEffect(() => {
     if (segment !== 'conversation') isFollowing.current = false;

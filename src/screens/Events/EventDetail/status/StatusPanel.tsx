@@ -5,6 +5,7 @@ import { TEXT_LIMITS } from '../../../../../domain/fields';
 import { Button, ButtonRow } from '../../../../components/Button';
 import { LocationChips } from '../../../../components/LocationChips';
 import { TextField } from '../../../../components/TextField';
+import { OwnHelpCall } from '../help/HelpCalls';
 import { OwnStatus } from './OwnStatus';
 import { useStatusForm } from './useStatusForm';
 
@@ -35,6 +36,7 @@ export function StatusPanel({ event }: { event: SafetyEvent }): ReactNode {
         />
       </ButtonRow>
       <OwnStatus event={event} />
+      <OwnHelpCall event={event} />
       <View>
         <TextField
           label="Note (optional)"
