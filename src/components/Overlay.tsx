@@ -1,4 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { Modal, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +18,9 @@ interface Props extends PropsWithChildren {
   justifyContent: 'center' | 'flex-end';
   panelStyle: StyleProp<ViewStyle>;
 }
+
+/** Tells the enclosing Overlay whether a nested one covers it. */
+const CoverContext = createContext<((isCovered: boolean) => void) | null>(null);
 
 /** A modal panel over a backdrop, kept above the keyboard. It is open while it is rendered. */
 export function Overlay({
@@ -25,6 +35,12 @@ export function Overlay({
   const isScreenFocused = useIsScreenFocused();
   const insets = useSafeAreaInsets();
   const colors = { backgroundColor: theme.page, borderColor: theme.border };
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = use(CoverContext);
+  useEffect(() => {
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [setIsParentCovered]);
   return (
     <Modal
       visible={isScreenFocused}
@@ -33,6 +49,7 @@ export function Overlay({
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
       <Pressable
@@ -45,7 +62,9 @@ export function Overlay({
         behavior="padding"
         style={[styles.container, { justifyContent, paddingTop: insets.top + 24 }]}
       >
-        <View style={[styles.panel, colors, panelStyle]}>{children}</View>
+        <View style={[styles.panel, colors, panelStyle]}>
+          <CoverContext value={setIsCovered}>{children}</CoverContext>
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -3,6 +3,7 @@ import type { DirectoryEntry } from '../../../domain/accounts/directory';
 import { listenToDirectoryEntry } from '../../api/accounts';
 import type { Unsubscribe } from '../../services';
 import type { AppThunk, RootState } from '../types';
+import { checkSession } from './connectionSlice';
 
 const MAX_ENTRY_COUNT = 1_000;
 
@@ -29,5 +30,7 @@ export function watchDirectoryEntry(accountId: string): AppThunk<Unsubscribe> {
       onData: (entry) => {
         if (entry) dispatch(directorySlice.actions.entryReceived(entry));
       },
+      // When a revocation fails this listener first, the account's own may never hear of it.
+      onError: () => void dispatch(checkSession()),
     });
 }

@@ -1,6 +1,9 @@
-import { expect, type BrowserContext, type Page } from '@playwright/test';
+import { expect as baseExpect, type BrowserContext, type Page } from '@playwright/test';
 import { getUrl } from '../../../dev/addresses';
 import { ports } from '../../support/ports';
+
+// Benchmarks run outside the test runner, where playwright.config.ts does not apply.
+const expect = baseExpect.configure({ timeout: 30_000 });
 
 function recordSoundsAndVibrations() {
   const play = HTMLMediaElement.prototype.play;
