@@ -5,17 +5,13 @@ import { buildReadinessReport, type ReadinessReport } from '../../../domain/push
 import { classGroupsCollection } from '../../../domain/schools/roster';
 import { schoolsCollection, type School } from '../../../domain/schools/school';
 import type { CallerContext } from '../core/callable';
-import { createAccessRefusal, requireInScope } from '../core/refusal';
+import { createAccessRefusal } from '../core/refusal';
 import { listUnconfiguredPlatforms } from '../push/unconfiguredPlatforms';
+import { loadSchool } from '../schools/loadSchool';
 
-async function loadSchools(
-  { db, caller }: CallerContext,
-  schoolId: string | null,
-): Promise<School[]> {
-  if (schoolId !== null) {
-    const school = await db.get(schoolsCollection, schoolId);
-    return [requireInScope(caller, school && { ...school, school_id: school.id })];
-  }
+async function loadSchools(context: CallerContext, schoolId: string | null): Promise<School[]> {
+  if (schoolId !== null) return [await loadSchool(context, schoolId)];
+  const { db, caller } = context;
   if (caller.role !== 'district_admin') throw createAccessRefusal();
   return db.find(schoolsCollection, { district_id: caller.district_id });
 }

@@ -6,8 +6,8 @@ import { formatCount } from '../../../domain/text';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CounterRow } from '../../components/CounterRow';
+import { ProgressBar } from '../../components/ProgressBar';
 import { useServerTime } from '../../hooks/useClock';
-import { ReachBar } from './ReachBar';
 
 interface Props {
   report: ReadinessReport;
@@ -26,7 +26,7 @@ export function ReachSummary({ report, isRefreshing }: Props): ReactNode {
         <AppText variant="heading">
           {`An alarm would reach ${reachableCount.toLocaleString('en-US')} of ${total}`}
         </AppText>
-        <ReachBar reachableCount={reachableCount} staffCount={staffCount} />
+        <ProgressBar value={reachableCount} max={staffCount} tone="safe" />
         <AppText variant="caption" tone="secondary">
           {isRefreshing ? 'Checking…' : `Checked ${age} ago`}
         </AppText>

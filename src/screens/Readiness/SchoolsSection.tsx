@@ -4,10 +4,10 @@ import { isSetupIncomplete, type SchoolReadiness } from '../../../domain/push/re
 import { Badge } from '../../components/Badge';
 import { EmptyState } from '../../components/ListStates';
 import { PagedList } from '../../components/PagedList';
+import { ProgressBar } from '../../components/ProgressBar';
 import { RecordRow } from '../../components/RecordRow';
 import type { Tone } from '../../config/theme';
 import { useTheme } from '../../hooks/useTheme';
-import { ReachBar } from './ReachBar';
 
 function getSchoolTone(school: SchoolReadiness): Tone {
   if (isSetupIncomplete(school)) return 'danger';
@@ -38,7 +38,7 @@ function SchoolRow({ school, onPress }: SchoolRowProps): ReactNode {
       }
       onPress={onPress}
     >
-      <ReachBar reachableCount={reachableCount} staffCount={staffCount} />
+      <ProgressBar value={reachableCount} max={staffCount} tone="safe" />
     </RecordRow>
   );
 }
