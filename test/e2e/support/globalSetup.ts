@@ -1,1 +1,6 @@
-export { startWebStack as default } from '../../support/webApp';
+import { createIndexCheckingTeardown } from '../../support/indexUsage';
+import { startWebStack } from '../../support/webApp';
+
+export default async function setUpWebStack() {
+  return createIndexCheckingTeardown(await startWebStack());
+}
