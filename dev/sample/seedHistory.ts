@@ -98,11 +98,12 @@ async function seedSchoolHistory(
   ]);
   const principal = staff.find((account) => account.role === 'school_admin');
   if (!principal) throw new Error(`Sample school "${school.name}" has no school_admin account.`);
+  const people = { principal, staff, classGroups, students };
   const context = { ...services, caller: principal };
 
   async function seedEvent(sample: SampleEvent, index: number): Promise<void> {
     const startTime = getEventTime(school, index, now);
-    const script = buildScript({ principal, staff, classGroups, students }, sample, startTime);
+    const script = buildScript(people, sample, startTime);
     const {
       id: event_id,
       review,
