@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
   '@reduxjs',
   'immer',
   'react-redux',
+  'html-element-attributes',
 ];
 
 function defineProject(platform) {
