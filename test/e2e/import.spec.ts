@@ -96,9 +96,8 @@ test('a second file shows exactly its leaver, newcomer and move @import', async 
   await victor.pressInDialog('Apply');
 
   await expect(victor.getText('Import complete')).toBeVisible();
-  expect(
-    await db.find(studentsCollection, { district_id: district.id, active: false }),
-  ).toMatchObject([{ first_name: 'Zoë' }]);
+  const students = await db.find(studentsCollection, { district_id: district.id });
+  expect(students.filter(({ active }) => !active)).toMatchObject([{ first_name: 'Zoë' }]);
 });
 
 test('a plain list is imported once its columns and school are chosen @import', async ({
