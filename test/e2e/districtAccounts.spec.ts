@@ -52,8 +52,10 @@ test('a disabled person’s open app signs out and keeps no data @district', asy
   teacher,
   director,
 }) => {
-  await district.addEvent(teacher, { state: 'ended' });
+  await district.addEvent(teacher, { is_drill: true });
   const [maya, victor] = await Promise.all([openApp(teacher), openApp(director, DESKTOP)]);
+  await maya.openEvent('Lockdown DRILL');
+  await expect(maya.getText('Started by Maya Torres')).toBeVisible();
   const readStorage = () => maya.page.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(readStorage).toContain('Cedar Ridge');
 
@@ -65,6 +67,44 @@ test('a disabled person’s open app signs out and keeps no data @district', asy
   const accountData = [district.id, teacher.id, teacher.email, 'Cedar Ridge', 'lockdown'];
   await expect.poll(readStorage).not.toMatch(new RegExp(accountData.join('|')));
   await expect(victor.getButton(/^Maya Torres/)).toContainText('Disabled');
+});
+
+test('a deleted sender reads “Former staff” throughout an event @district', async ({
+  openApp,
+  pushes,
+  district,
+  school,
+  teacher,
+  principal,
+  director,
+}) => {
+  await district.addStudents(await district.addClass(school, { homeroom_staff_id: teacher.id }), [
+    {},
+  ]);
+  await district.addEvent(teacher, { type: 'hold', is_drill: true });
+  const [maya, dana, victor] = await Promise.all(
+    [teacher, principal, director].map((account) => openApp(account)),
+  );
+  await maya.openEvent('Hold DRILL');
+  await maya.getField('Message').fill('Spill by the gym');
+  await maya.press('Send message');
+  await dana.openEvent('Hold DRILL');
+  await dana.press('Start Roll Call');
+  await dana.press(/^Start 1/);
+  await expect(dana.page.getByRole('article')).toContainText('Maya Torres');
+  await pushes.expect([principal], { kind: 'message' });
+  await pushes.expect([teacher], { kind: 'roll_call' });
+
+  await openDistrictRows(victor, 'Accounts', 'Maya Torres', 'Delete account');
+  await victor.press('Delete');
+
+  await expect(maya.getButton('Continue with Google')).toBeVisible();
+  await expect(dana.getText('Started by Former staff')).toBeVisible();
+  await expect(dana.page.getByRole('article')).toContainText(/Former staff\s*Spill by the gym/);
+  await dana.select('Accountability');
+  await dana.select('Students');
+  await expect(dana.getGroup('Grade 3A')).toContainText('Former staff');
+  await expect(dana.getText('Maya Torres')).toHaveCount(0);
 });
 
 test('a teacher whose sign-in is reset comes back with Microsoft @district', async ({
