@@ -43,6 +43,11 @@ jest.mock('expo-audio', () => {
   const player = { replace: jest.fn(), play: jest.fn(), pause: jest.fn() };
   return { createAudioPlayer: () => player, setAudioModeAsync: jest.fn(async () => {}) };
 });
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => {}),
