@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { onExit } from 'signal-exit';
 import { HOST, PROJECT_ID, type Ports } from '../addresses';
 import type { Stop } from './httpServer';
 
@@ -58,10 +59,10 @@ export async function startEmulators(
   );
   const exited = once(child, 'exit');
   const interrupt = (): void => void child.kill('SIGINT');
-  process.once('exit', interrupt);
+  const removeExitHandler = onExit(interrupt);
 
   async function stopEmulators(): Promise<void> {
-    process.off('exit', interrupt);
+    removeExitHandler();
     interrupt();
     await exited;
     rmSync(configPath, { force: true });

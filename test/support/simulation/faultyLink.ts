@@ -73,7 +73,8 @@ export class FaultyLink {
     stream.on('wantTrailers', () => stream.sendTrailers(trailers));
     stream.on('close', () => {
       this.listenStreams.delete(stream);
-      upstream.close(http2.constants.NGHTTP2_CANCEL);
+      // A cancelled listener makes the emulator fail the next write and skip its other listeners.
+      upstream.unpipe(stream).end().resume();
     });
     upstream.on('trailers', (received) => (trailers = received));
     upstream.on('response', (responseHeaders) => {

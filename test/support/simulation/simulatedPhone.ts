@@ -1,5 +1,5 @@
 import { asyncNoop, noop } from 'es-toolkit';
-import { deleteApp } from 'firebase/app';
+import { disableNetwork } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { MemoryPushChannel } from '../../../dev/standIns/memoryPush';
 import {
@@ -100,7 +100,8 @@ export class SimulatedPhone {
       this.disk = new Map(disk);
       stopListeners();
       store.dispatch(setForegroundState(false));
-      return deleteApp(backend.auth.app);
+      // Not deleteApp: grpc-js spins forever if its channel closes while a call is starting.
+      return disableNetwork(backend.firestore);
     };
   }
 }
