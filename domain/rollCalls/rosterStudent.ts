@@ -1,6 +1,6 @@
 import { countBy, sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import { formatStudentName, type Student } from '../schools/roster';
+import { DERIVED_ID_PREFIX, formatStudentName, type Student } from '../schools/roster';
 import { joinDetails, normalizeForSearch } from '../text';
 
 export const rosterStudentSchema = z.object({
@@ -32,10 +32,13 @@ export function formatGrade(grade: string | null): string {
   return grade ? `Grade ${grade}` : '';
 }
 
-/** Tells a student from a namesake, such as "Grade 3 · ID 088516". */
+/** Such as "Grade 3 · ID 088516". Without a district id, part of the record's tells namesakes apart. */
 export function formatStudentDetails({ id, grade, source_id }: RosterStudent): string {
-  const identifier = source_id ?? id.slice(-4).toUpperCase();
-  return joinDetails(formatGrade(grade), `ID ${identifier}`);
+  const hasDistrictId = source_id !== null && !source_id.startsWith(DERIVED_ID_PREFIX);
+  return joinDetails(
+    formatGrade(grade),
+    hasDistrictId ? `ID ${source_id}` : `Record ${id.slice(-4).toUpperCase()}`,
+  );
 }
 
 export function findNamesakeIds(roster: readonly RosterStudent[]): Set<string> {

@@ -7,6 +7,9 @@ import { normalizeForSearch } from '../text';
 /** The record's id in the district's student information system; null when entered manually. */
 const sourceIdSchema = z.string().nullable();
 
+/** Starts a source id that an import derived from a name, which is unique only within its school. */
+export const DERIVED_ID_PREFIX = 'auto-';
+
 export const classGroupSchema = schoolDocumentSchema.extend({
   name: z.string(),
   homeroom_staff_id: z.string().nullable(),

@@ -1,12 +1,18 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { disableNetwork, enableNetwork, getFirestore, type Firestore } from 'firebase/firestore';
+import {
+  getFirestore as getLiteFirestore,
+  type Firestore as LiteFirestore,
+} from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 import type { FirebaseSettings } from '../config/settings';
 
 export interface Backend {
   auth: Auth;
   firestore: Firestore;
+  /** For the outbox. In the full SDK, one hung commit blocks every listener and every later write. */
+  liteFirestore: LiteFirestore;
   functions: Functions;
   /** Called when the server refuses a request because the account is revoked. */
   revocationHandlers: Set<() => void>;
@@ -21,6 +27,7 @@ export function createBackend(
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
+    liteFirestore: getLiteFirestore(app),
     functions: getFunctions(app),
     revocationHandlers: new Set(),
   };

@@ -1,8 +1,9 @@
-import { limit, orderBy, serverTimestamp } from 'firebase/firestore';
+import { limit, orderBy } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore/lite';
 import { messagesCollection, type Message } from '../../domain/messages/message';
 import type { Unsubscribe } from '../services';
 import type { Backend } from './backend';
-import { buildQuery, getDocumentRef, listenToQuery, type Observer } from './documents';
+import { buildQuery, listenToQuery, type Observer } from './documents';
 import type { EventScope } from './eventScope';
 import { writeOwnedDocument } from './ownedWrite';
 
@@ -14,7 +15,8 @@ export function writeMessage(
 ): Promise<void> {
   return writeOwnedDocument(
     backend,
-    getDocumentRef(backend, messagesCollection, message.client_id),
+    messagesCollection,
+    message.client_id,
     async (stored) => (stored ? null : { ...message, sent_at: serverTimestamp() }),
     signal,
   );

@@ -1,4 +1,4 @@
-import { serverTimestamp } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore/lite';
 import {
   eventDeliveriesCollection,
   receiptsCollection,
@@ -8,7 +8,7 @@ import {
 import { getEventAccountId } from '../../domain/status/staffStatus';
 import type { Unsubscribe } from '../services';
 import type { Backend } from './backend';
-import { buildQuery, getDocumentRef, listenToQuery, type Observer } from './documents';
+import { buildQuery, listenToQuery, type Observer } from './documents';
 import type { EventScope } from './eventScope';
 import { writeOwnedDocument } from './ownedWrite';
 
@@ -20,7 +20,8 @@ export function writeReceipt(
   const id = getEventAccountId(receipt.event_id, receipt.account_id);
   return writeOwnedDocument(
     backend,
-    getDocumentRef(backend, receiptsCollection, id),
+    receiptsCollection,
+    id,
     async (stored) => (stored ? null : { ...receipt, seen_at: serverTimestamp() }),
     signal,
   );

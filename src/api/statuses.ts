@@ -1,5 +1,5 @@
 import { omit } from 'es-toolkit';
-import { serverTimestamp } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore/lite';
 import {
   getEventAccountId,
   staffStatusCollection,
@@ -8,7 +8,7 @@ import {
 import { mayReplaceLaterCall, type QueuedStatus } from '../../domain/status/statusOrder';
 import type { Unsubscribe } from '../services';
 import type { Backend } from './backend';
-import { buildQuery, getDocumentRef, listenToQuery, type Observer } from './documents';
+import { buildQuery, listenToQuery, type Observer } from './documents';
 import { RefusalError } from './errors';
 import type { EventScope } from './eventScope';
 import { writeOwnedDocument } from './ownedWrite';
@@ -50,12 +50,7 @@ export async function writeStatus(
     };
   }
 
-  await writeOwnedDocument(
-    backend,
-    getDocumentRef(backend, staffStatusCollection, id),
-    getFields,
-    signal,
-  );
+  await writeOwnedDocument(backend, staffStatusCollection, id, getFields, signal);
   return revision;
 }
 

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 import { eventsCallable } from '../../domain/events/eventCallables';
 import { queueMessage } from '../../src/store/slices/messagesSlice';
@@ -45,4 +46,16 @@ test('a full disk is reported, and the message is still sent', async () => {
 
   expect(phone.state.outbox.hasStorageFailed).toBe(true);
   expect(await readMessageBodies(event)).toEqual(['From memory']);
+});
+
+test('a write that hangs does not hold back the next alarm', async () => {
+  const { district, event, colleague, openPhone } = await createOutboxFixture();
+  const phone = await openPhone();
+  phone.setLinkMode('writesHung');
+  await phone.store.dispatch(queueMessage(event, 'Stuck'));
+  await delay(1_000);
+
+  await district.addEvent(colleague, { type: 'lockdown' });
+
+  await expect.poll(() => phone.sounds, { timeout: 30_000 }).toEqual(['alarm_lockdown']);
 });

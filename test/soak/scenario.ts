@@ -111,6 +111,8 @@ export async function runScenario(devServices, size, seed: string) {
       startThroughFault(phone, type, createRandom(`${seed}/start/${index}`)),
     ),
   );
+  // Everyone picks up their phone, which brings the app to the foreground.
+  for (const { store } of mainPhones) store.dispatch(reconnect());
   const selectLockdown = (phone) =>
     selectActiveRealEvent(phone.state, mainSchool.school.id, 'lockdown');
   await waitUntil(

@@ -10,6 +10,11 @@ export function isAlreadyExists(error: unknown): boolean {
   return hasStatus(error, [GrpcStatus.ALREADY_EXISTS]);
 }
 
+/** For the `catch` of a commit that creates a document at most once. */
+export function ignoreAlreadyExists(error: unknown): void {
+  if (!isAlreadyExists(error)) throw error;
+}
+
 /** True when a commit lost to a concurrent write. */
 export function isConflict(error: unknown): boolean {
   return hasStatus(error, [

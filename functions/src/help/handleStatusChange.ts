@@ -4,34 +4,55 @@ import {
   getCallEventIds,
   getHelpCallId,
   helpCallsCollection,
+  type HelpCall,
 } from '../../../domain/help/helpCall';
 import { staffStatusCollection, type StaffStatus } from '../../../domain/status/staffStatus';
+import { ignoreAlreadyExists, retryOnConflict } from '../core/conflicts';
 import type { Database } from '../core/database';
 import type { ServerServices } from '../core/services';
 import type { DocumentChange } from '../core/trigger';
 import { notifyOnce } from '../notifications/notify';
 
-/** Triggers repeat and arrive in any order, so the call is written from the row as it is now. */
-function recordCall(
+/** What `call` lacks of the caller's `current` status, or null if nothing. */
+function getCallChanges(call: HelpCall, current: StaffStatus): Partial<HelpCall> | null {
+  const { account_id, call_id, note, location, updated_at } = current;
+  if (call_id === null) {
+    return call.closed_at === null ? { closed_by: account_id, closed_at: updated_at } : null;
+  }
+  if (getHelpCallId(account_id, call_id) !== call.id) return null;
+  if (call.closed_at !== null && call.closed_at < updated_at) {
+    return { note, location, closed_by: null, closed_at: null };
+  }
+  return note === call.note && location === call.location ? null : { note, location };
+}
+
+/**
+ * Triggers repeat and arrive in any order, so the call is then corrected from the current status.
+ * A transaction would lock the status row and hold up the person's next tap.
+ */
+async function recordCall(
   db: Database,
   event: SafetyEvent,
   id: string,
   written: StaffStatus,
 ): Promise<void> {
-  return db.runTransaction(async (transaction) => {
-    const current = (await transaction.get(staffStatusCollection, written.id)) ?? written;
-    const { note, location } = current.call_id === written.call_id ? current : written;
-    if (await transaction.get(helpCallsCollection, id)) {
-      if (current.call_id === written.call_id) {
-        transaction.update(helpCallsCollection, id, { note, location });
-      }
-      return;
-    }
-    const { account_id: caller_id, updated_at: created_at } = written;
-    transaction.create(helpCallsCollection, {
-      ...createHelpCall(event, { id, caller_id, source: 'need_help', note, location, created_at }),
-      ...(current.status === 'safe' && { closed_by: caller_id, closed_at: current.updated_at }),
-    });
+  const { account_id: caller_id, note, location, updated_at: created_at } = written;
+  const call = createHelpCall(event, {
+    id,
+    caller_id,
+    source: 'need_help',
+    note,
+    location,
+    created_at,
+  });
+  await db.createBatch().create(helpCallsCollection, call).commit().catch(ignoreAlreadyExists);
+
+  await retryOnConflict(async () => {
+    const stored = await db.getVersioned(helpCallsCollection, id);
+    const current = await db.get(staffStatusCollection, written.id);
+    const changes = stored && current && getCallChanges(stored.data, current);
+    if (changes)
+      await db.createBatch().update(helpCallsCollection, id, changes, stored.unchanged).commit();
   });
 }
 

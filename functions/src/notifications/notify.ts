@@ -1,5 +1,5 @@
 import type { Notice } from '../../../domain/notifications/notice';
-import { isAlreadyExists } from '../core/conflicts';
+import { ignoreAlreadyExists } from '../core/conflicts';
 import type { Batch } from '../core/database';
 import type { ServerServices } from '../core/services';
 import { deliverNotification } from './deliverNotification';
@@ -26,9 +26,7 @@ export async function notifyOnce(
   notice: Notice,
   key: string,
 ): Promise<void> {
-  try {
-    await commitAndNotify(services, services.db.createBatch(), notice, key);
-  } catch (error) {
-    if (!isAlreadyExists(error)) throw error;
-  }
+  await commitAndNotify(services, services.db.createBatch(), notice, key).catch(
+    ignoreAlreadyExists,
+  );
 }

@@ -3,7 +3,7 @@ import type { SightingRequest } from '../../../domain/rollCalls/rollCallsCallabl
 import { sightingsCollection, type Sighting } from '../../../domain/rollCalls/sighting';
 import { studentsCollection } from '../../../domain/schools/roster';
 import type { CallerContext } from '../core/callable';
-import { isAlreadyExists } from '../core/conflicts';
+import { ignoreAlreadyExists } from '../core/conflicts';
 import type { Database } from '../core/database';
 import { createRefusal, requireInScope } from '../core/refusal';
 import { loadEvent, requireActive } from '../events/loadEvent';
@@ -40,11 +40,7 @@ export async function reportSighting(
     is_withdrawn: false,
   });
   if (event.state === 'ended') writePendingReport(batch, event);
-  try {
-    await batch.commit();
-  } catch (error) {
-    if (!isAlreadyExists(error)) throw error;
-  }
+  await batch.commit().catch(ignoreAlreadyExists);
 }
 
 async function updateSighting(

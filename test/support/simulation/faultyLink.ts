@@ -13,16 +13,16 @@ export const LINK_MODES = ['up', 'dropped', 'hung', 'writesHung', 'repliesLost']
 
 const UNAVAILABLE = { ':status': 200, 'content-type': 'application/grpc', 'grpc-status': 14 };
 
-/** One phone's connection to Firestore and to the functions, with faults on demand. */
+/** One phone's connection, with faults on demand: gRPC for listeners, HTTP for writes and callables. */
 export class FaultyLink {
   private mode = 'up';
   private readonly modeChanges = new EventEmitter().setMaxListeners(0);
   private readonly listenStreams = new Set<http2.ServerHttp2Stream>();
   private readonly emulatorSession = http2.connect(getUrl(ports.firestore)).on('error', noop);
-  private readonly firestoreProxy = http2
+  private readonly grpcProxy = http2
     .createServer()
-    .on('stream', (stream, headers) => this.proxyCall(stream, headers));
-  private readonly functionsProxy = http.createServer((request, response) =>
+    .on('stream', (stream, headers) => this.proxyListenStream(stream, headers));
+  private readonly httpProxy = http.createServer((request, response) =>
     this.proxyRequest(request, response),
   );
 
@@ -30,25 +30,25 @@ export class FaultyLink {
 
   /** Resolves to the ports that the app should use. */
   async listen() {
-    const servers = [this.firestoreProxy, this.functionsProxy];
+    const servers = [this.grpcProxy, this.httpProxy];
     await Promise.all(servers.map((server) => once(server.listen(0, HOST), 'listening')));
-    const [firestore, functions] = servers.map((server) => server.address().port);
-    return { ...ports, firestore, functions };
+    const [grpc, httpPort] = servers.map((server) => server.address().port);
+    return { ...ports, grpc, firestore: httpPort, functions: httpPort };
   }
 
   setMode(mode: (typeof LINK_MODES)[number]) {
     this.mode = mode;
     if (mode === 'dropped' || mode === 'hung') {
-      this.listenStreams.forEach((stream) => stream.close(http2.constants.NGHTTP2_CANCEL));
+      this.listenStreams.forEach((stream) => stream.destroy(new Error('Injected fault.')));
     }
     this.modeChanges.emit('change');
   }
 
   close() {
     this.setMode('dropped');
-    this.emulatorSession.destroy();
-    this.firestoreProxy.close();
-    this.functionsProxy.close();
+    this.emulatorSession.close();
+    this.grpcProxy.close();
+    this.httpProxy.close();
   }
 
   /** Resolves to the mode that applies to a request, once that mode does not hold it. */
@@ -58,39 +58,38 @@ export class FaultyLink {
     return this.mode;
   }
 
-  private async proxyCall(stream: http2.ServerHttp2Stream, headers: http2.IncomingHttpHeaders) {
-    const isWrite = headers[':path'].endsWith('/Commit');
-    const failCall = () =>
-      stream.destroyed || stream.closed || stream.respond(UNAVAILABLE, { endStream: true });
+  private async proxyListenStream(
+    stream: http2.ServerHttp2Stream,
+    headers: http2.IncomingHttpHeaders,
+  ) {
     stream.on('error', noop);
-    const mode = await this.waitUntilReleased(isWrite);
-    if (mode === 'dropped' || stream.destroyed) return failCall();
+    const mode = await this.waitUntilReleased(false);
+    if (stream.destroyed || stream.closed) return;
+    if (mode === 'dropped') return stream.respond(UNAVAILABLE, { endStream: true });
 
     const upstream = this.emulatorSession.request(headers).on('error', noop);
-    let trailers = {};
-    if (headers[':path'].endsWith('/Listen')) this.listenStreams.add(stream);
-    stream.pipe(upstream);
-    stream.on('wantTrailers', () => stream.sendTrailers(trailers));
+    this.listenStreams.add(stream);
+    stream.respond({ ':status': 200, 'content-type': 'application/grpc' });
+    stream.pipe(upstream).pipe(stream);
     stream.on('close', () => {
       this.listenStreams.delete(stream);
       // A cancelled listener makes the emulator fail the next write and skip its other listeners.
       upstream.unpipe(stream).end().resume();
     });
-    upstream.on('trailers', (received) => (trailers = received));
-    upstream.on('response', (responseHeaders) => {
-      if (stream.destroyed || stream.closed || (isWrite && mode === 'repliesLost'))
-        return failCall();
-      if ('grpc-status' in responseHeaders)
-        return stream.respond(responseHeaders, { endStream: true });
-      stream.respond(responseHeaders, { waitForTrailers: true });
-      upstream.pipe(stream);
-    });
   }
 
   private async proxyRequest(request: http.IncomingMessage, response: http.ServerResponse) {
-    const mode = await this.waitUntilReleased(true);
+    const { url: path, method, headers } = request;
+    const isWrite = !path.includes(':batchGet');
+    const mode = await this.waitUntilReleased(isWrite);
     if (mode === 'dropped' || request.socket.destroyed) return response.destroy();
-    if (mode === 'repliesLost') response.end = () => response.destroy();
-    this.handleFunctionsRequest(request, response);
+    if (mode === 'repliesLost' && isWrite) response.write = response.end = () => response.destroy();
+    if (!path.startsWith('/v1/')) return this.handleFunctionsRequest(request, response);
+
+    const upstream = http.request(
+      { host: HOST, port: ports.firestore, path, method, headers },
+      (reply) => reply.pipe(response.writeHead(reply.statusCode, reply.headers)),
+    );
+    request.pipe(upstream).on('error', () => response.destroy());
   }
 }

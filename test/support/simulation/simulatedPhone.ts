@@ -75,7 +75,12 @@ export class SimulatedPhone {
   private async launchApp() {
     const { disk } = this;
     const getTime = () => Date.now() + this.clockSkewMs;
-    const backend = await createSignedInBackend(this.adminAuth, this.account, this.linkPorts);
+    const backend = await createSignedInBackend(
+      this.adminAuth,
+      this.account,
+      this.linkPorts,
+      this.linkPorts.grpc,
+    );
     const store = await createAppStore({
       backend,
       storage: {

@@ -4,9 +4,9 @@ import type { RecordChange } from '../../../../domain/rosterImport/preview';
 import {
   formatStudentName,
   type ClassGroup,
+  DERIVED_ID_PREFIX,
   type Student,
 } from '../../../../domain/schools/roster';
-import { DERIVED_ID_PREFIX } from '../read/roster';
 import type { ImportPlan } from './planImport';
 import { getChangedFields, type PlannedRecord } from './plannedRecord';
 

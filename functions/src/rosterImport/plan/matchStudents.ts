@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
-import { getStudentNameKeys, type Student } from '../../../../domain/schools/roster';
-import { DERIVED_ID_PREFIX, type SourceClass, type SourceStudent } from '../read/roster';
+import { DERIVED_ID_PREFIX, getStudentNameKeys, type Student } from '../../../../domain/schools/roster';
+import { type SourceClass, type SourceStudent } from '../read/roster';
 import type { PlanContext } from './plannedRecord';
 
 /** A student at one school. Roll calls are per school, so each placement is its own record. */

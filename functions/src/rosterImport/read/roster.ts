@@ -67,8 +67,7 @@ export interface Roster {
   deltaProblem: Problem | null;
 }
 
-/** Starts a source id that was derived from a name, which is unique only within its school. */
-export const DERIVED_ID_PREFIX = 'auto-';
+
 
 export function formatProblem({ file, line, reason }: Problem): string {
   return `${file}, line ${line}: ${reason}`;

@@ -60,17 +60,19 @@ function EventDetail({ event, route }: Props & { event: SafetyEvent }): ReactNod
           <PinnedInstruction event={event} />
           <OthersHelpCalls event={event} />
           <EventControls event={event} />
-          {wasActivated && isAdmin && (
-            <SegmentedControl
-              label="Section"
-              options={{ conversation: 'Conversation', accountability: 'Accountability' }}
-              value={segment}
-              onChange={(chosen) => setChoice({ params, segment: chosen })}
-            />
-          )}
-          {wasActivated && !isAdmin && <SectionLabel>Conversation</SectionLabel>}
-          {showsConversation && <Conversation event={event} />}
-          {wasActivated && segment === 'accountability' && <Accountability event={event} />}
+          <View style={styles.section} onLayout={scroll.onSegmentLayout}>
+            {wasActivated && isAdmin && (
+              <SegmentedControl
+                label="Section"
+                options={{ conversation: 'Conversation', accountability: 'Accountability' }}
+                value={segment}
+                onChange={(chosen) => setChoice({ params, segment: chosen })}
+              />
+            )}
+            {wasActivated && !isAdmin && <SectionLabel>Conversation</SectionLabel>}
+            {showsConversation && <Conversation event={event} />}
+            {wasActivated && segment === 'accountability' && <Accountability event={event} />}
+          </View>
         </KeyboardAwareScrollView>
         {scroll.isPastStatus && <StatusShortcut event={event} onScrollToTop={scroll.scrollToTop} />}
       </View>

@@ -1,10 +1,12 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, ScrollViewProps } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { MIN_TARGET_SIZE } from '../../../config/layout';
 import type { EventSegment, StackRoutes } from '../../navigation/routes';
 import { STATUS_BUTTON_HEIGHT } from './status/StatusPanel';
 
 const END_TOLERANCE = 32;
+const SHORTCUT_CLEARANCE = MIN_TARGET_SIZE + 8;
 
 interface EventScroll {
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
@@ -17,6 +19,8 @@ interface EventScroll {
   /** True when the status buttons have scrolled out of view. */
   isPastStatus: boolean;
   isAtEnd: boolean;
+  /** For the view that starts with the segment switch. */
+  onSegmentLayout: (event: LayoutChangeEvent) => void;
   scrollToTop: () => void;
   followEnd: () => void;
 }
@@ -34,6 +38,7 @@ export function useEventScroll(
     summaryHeight: Infinity,
   });
   const isFollowing = useRef(false);
+  const laidOutSegment = useRef(segment);
   const [isPastStatus, setIsPastStatus] = useState(false);
   const [isAtEnd, setIsAtEnd] = useState(false);
 
@@ -81,6 +86,16 @@ export function useEventScroll(
     },
     onSummaryLayout: ({ nativeEvent }) =>
       updateMetrics({ summaryHeight: nativeEvent.layout.height }),
+    onSegmentLayout: ({ nativeEvent }) => {
+      // The segment is usually below the fold, so choosing one would otherwise seem to do nothing.
+      if (laidOutSegment.current !== segment && segment !== arrival.segment) {
+        scrollRef.current?.scrollTo({
+          y: nativeEvent.layout.y - SHORTCUT_CLEARANCE,
+          animated: false,
+        });
+      }
+      laidOutSegment.current = segment;
+    },
     isPastStatus,
     isAtEnd,
     scrollToTop: () => {

@@ -1,10 +1,11 @@
+import { DERIVED_ID_PREFIX } from '../../../../../domain/schools/roster';
 import type { ListField, ListMapping } from '../../../../../domain/rosterImport/listColumns';
 import { UNNAMED_SCHOOL_ID } from '../../../../../domain/rosterImport/preview';
 import { normalizeForSearch } from '../../../../../domain/text';
 import { computeSha256 } from '../../../core/hash';
 import { parseEmail } from '../cells';
 import { UNDATED } from '../dateRanges';
-import { DERIVED_ID_PREFIX, type Roster } from '../roster';
+import type { Roster } from '../roster';
 import { RosterBuilder } from '../rosterBuilder';
 import type { Row, Table } from '../table';
 import { guessLayout } from './guessLayout';
