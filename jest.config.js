@@ -9,7 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'firebase',
-  '@firebase/(?!firestore)',
+  '@firebase/(?!firestore/dist/[^/]+$)',
   '@reduxjs',
   'immer',
   'react-redux',

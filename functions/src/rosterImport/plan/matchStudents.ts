@@ -1,5 +1,9 @@
 import { uniq } from 'es-toolkit';
-import { DERIVED_ID_PREFIX, getStudentNameKeys, type Student } from '../../../../domain/schools/roster';
+import {
+  DERIVED_ID_PREFIX,
+  getStudentNameKeys,
+  type Student,
+} from '../../../../domain/schools/roster';
 import { type SourceClass, type SourceStudent } from '../read/roster';
 import type { PlanContext } from './plannedRecord';
 

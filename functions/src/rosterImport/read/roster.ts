@@ -67,8 +67,6 @@ export interface Roster {
   deltaProblem: Problem | null;
 }
 
-
-
 export function formatProblem({ file, line, reason }: Problem): string {
   return `${file}, line ${line}: ${reason}`;
 }
