@@ -36,7 +36,7 @@ export function SwitchRow({ label, caption, value, onChange, disabled }: Props):
         )}
       </Pressable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
