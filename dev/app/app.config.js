@@ -1,5 +1,5 @@
-const path = require('node:path');
 const { getConfig } = require('expo/config');
+const path = require('node:path');
 
 const projectRoot = path.resolve(__dirname, '../..');
 const { exp } = getConfig(projectRoot, { isPublicConfig: true });

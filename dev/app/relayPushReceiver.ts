@@ -2,8 +2,8 @@ import { delay } from 'es-toolkit';
 import type { PushPayload, PushReceiver } from '../../domain/push/pushGateway';
 import { deleteDevice, saveDevice } from '../../src/api/devices';
 import type { AppServices } from '../../src/services';
-import { postJson } from '../standIns/postJson';
 import type { InboxResponse } from '../standIns/memoryPush';
+import { postJson } from '../standIns/postJson';
 
 const POLL_RETRY_DELAY_MS = 1_000;
 

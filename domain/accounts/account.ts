@@ -17,7 +17,7 @@ export const ROLE_LABELS: Record<Role, string> = {
 export const providerSchema = z.enum(['google', 'microsoft']);
 export type Provider = z.infer<typeof providerSchema>;
 
-export const accountSchema = z.object({
+const accountSchema = z.object({
   id: z.string(),
   district_id: z.string(),
   school_id: z.string().nullable(),
@@ -49,7 +49,7 @@ export function getAccountNameKeys(displayName: string): {
 }
 
 /** Maps a Firebase Auth uid (the document id) to its account. */
-export const accountLinkSchema = z.object({ id: z.string(), account_id: z.string() });
+const accountLinkSchema = z.object({ id: z.string(), account_id: z.string() });
 
 export const accountsCollection = defineCollection('accounts', accountSchema);
 export const accountLinksCollection = defineCollection('accountLinks', accountLinkSchema);

@@ -5,7 +5,7 @@ import { roleSchema } from './account';
 export const FORMER_STAFF_NAME = 'Former staff';
 
 /** The public part of an account. Deleting the account sets `display_name` and `role` to null. */
-export const directoryEntrySchema = z.object({
+const directoryEntrySchema = z.object({
   id: z.string(),
   district_id: z.string(),
   display_name: z.string().nullable(),

@@ -12,7 +12,7 @@ const identityProofSchema = z.object({
 });
 export type IdentityProof = z.infer<typeof identityProofSchema>;
 
-export type DistrictChoice = Pick<District, 'id' | 'name'>;
+type DistrictChoice = Pick<District, 'id' | 'name'>;
 
 export type ApprovalResult =
   | { status: 'approved' | 'unassigned'; account: Account }

@@ -5,7 +5,7 @@ import { schoolDocumentSchema } from '../fields';
 import type { School } from '../schools/school';
 import { ACTION_TYPES, actionTypeSchema, type ActionType } from './actionType';
 
-export const actionSettingSchema = schoolDocumentSchema.extend({
+const actionSettingSchema = schoolDocumentSchema.extend({
   type: actionTypeSchema,
   enabled: z.boolean(),
   procedure_text: z.string(),

@@ -23,10 +23,7 @@ export const alarmCallable = defineCallable('alarm', {
   activate: { request: eventRequestSchema, response: z.custom<ActivationResult>() },
 });
 
-export const pinnedTextSchema = createRequiredTextSchema(
-  'Instruction',
-  TEXT_LIMITS.pinnedInstruction,
-);
+const pinnedTextSchema = createRequiredTextSchema('Instruction', TEXT_LIMITS.pinnedInstruction);
 
 export const eventsCallable = defineCallable('events', {
   end: {

@@ -1,7 +1,7 @@
-import { joinDetails } from '../text';
 import { z } from 'zod';
 import type { ActionType } from '../actions/actionType';
 import { createRequiredTextSchema, TEXT_LIMITS } from '../fields';
+import { joinDetails } from '../text';
 
 export const eventDetailsSchema = z.object({
   location: createRequiredTextSchema('Place', TEXT_LIMITS.location).nullable(),

@@ -21,7 +21,7 @@ export const PLATFORM_LABELS: Record<DevicePlatform, string> = {
   android: 'Android phone',
 };
 
-export const deviceSchema = recipientSchema.extend({
+const deviceSchema = recipientSchema.extend({
   id: z.string(),
   push_token: z.string(),
   platform: z.enum(DEVICE_PLATFORMS),

@@ -1,8 +1,8 @@
-import { joinDetails } from '../text';
 import { z } from 'zod';
 import { actionTypeSchema } from '../actions/actionType';
 import { defineCollection } from '../collection';
 import { schoolDocumentSchema, timestampSchema } from '../fields';
+import { joinDetails } from '../text';
 import { marksSchema, studentMarkSchema } from './marks';
 import { rosterStudentSchema } from './rosterStudent';
 

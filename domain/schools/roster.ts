@@ -10,7 +10,7 @@ const sourceIdSchema = z.string().nullable();
 /** Starts a source id that an import derived from a name, which is unique only within its school. */
 export const DERIVED_ID_PREFIX = 'auto-';
 
-export const classGroupSchema = schoolDocumentSchema.extend({
+const classGroupSchema = schoolDocumentSchema.extend({
   name: z.string(),
   homeroom_staff_id: z.string().nullable(),
   period: z.string().nullable(),
@@ -21,7 +21,7 @@ export const classGroupSchema = schoolDocumentSchema.extend({
 });
 export type ClassGroup = z.infer<typeof classGroupSchema>;
 
-export const studentSchema = schoolDocumentSchema.extend({
+const studentSchema = schoolDocumentSchema.extend({
   /** The home class; null for a student who is in no class. */
   class_id: z.string().nullable(),
   /** Every class, including the home class. */

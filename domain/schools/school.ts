@@ -8,7 +8,7 @@ export const timezoneSchema = z
   .string()
   .refine((name) => (timeZonesNames as string[]).includes(name), 'Choose a timezone.');
 
-export const districtSchema = z.object({
+const districtSchema = z.object({
   id: z.string(),
   name: z.string(),
   microsoft_tenant_id: z.string().nullable(),
@@ -16,7 +16,7 @@ export const districtSchema = z.object({
 });
 export type District = z.infer<typeof districtSchema>;
 
-export const schoolSchema = z.object({
+const schoolSchema = z.object({
   id: z.string(),
   district_id: z.string(),
   name: z.string(),

@@ -26,7 +26,7 @@ export interface Observer<Data> {
   onError?: (error: unknown) => void;
 }
 
-export function getCollection<Doc extends Identified>(
+function getCollection<Doc extends Identified>(
   { firestore }: Backend,
   collection: Collection<Doc>,
 ): CollectionReference<Doc> {

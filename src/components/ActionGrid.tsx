@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ACTION_LABELS, type ActionType } from '../../domain/actions/actionType';
+import { ACTION_CAPTIONS, ACTION_ICONS } from '../config/actions';
+import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { IconSquare } from './Icon';
 import { Touchable } from './Touchable';
-import { ACTION_CAPTIONS, ACTION_ICONS } from '../config/actions';
-import { useTheme } from '../hooks/useTheme';
 
 interface Props {
   types: ActionType[];

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Button } from './Button';
 import { useAppSelector } from '../store/hooks';
 import { selectActiveEvents } from '../store/slices/eventsSlice';
+import { Button } from './Button';
 
 /** Renders nothing once the event has ended. */
 export function ReportStudentButton({ eventId }: { eventId: string }): ReactNode {

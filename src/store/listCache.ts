@@ -14,7 +14,7 @@ import type { Listener } from './types';
 
 const DEFAULT_MAX_LIST_COUNT = 16;
 
-export interface CachedList<Row> {
+interface CachedList<Row> {
   rows: Row[];
   /** When the server last delivered the list, on the device clock. */
   syncedAt: number;
@@ -22,7 +22,7 @@ export interface CachedList<Row> {
 
 type Lists<Row> = Record<string, CachedList<Row>>;
 
-export interface ListCacheState<Row> {
+interface ListCacheState<Row> {
   lists: Lists<Row>;
 }
 

@@ -5,23 +5,15 @@ import { studentsCollection } from '../../domain/schools/roster';
 import { schoolsCollection } from '../../domain/schools/school';
 import { writeClever, writeOneRoster } from '../support/rosters/formatWriters';
 import { createSourceDistrict } from '../support/rosters/sourceDistrict';
-import { toBytes, zipFiles } from '../support/rosters/uploads';
-import { DESKTOP, openDistrictRows, pickOption, pressRow } from './support/districtSteps';
+import { zipFiles } from '../support/rosters/uploads';
+import {
+  chooseFiles,
+  DESKTOP,
+  openDistrictRows,
+  pickOption,
+  pressRow,
+} from './support/districtSteps';
 import { db, expect, test } from './support/fixtures';
-
-async function chooseFiles(app, files) {
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.press('Choose files'),
-  ]);
-  await chooser.setFiles(
-    Object.entries(files).map(([name, content]) => ({
-      name,
-      mimeType: 'application/octet-stream',
-      buffer: toBytes(content),
-    })),
-  );
-}
 
 async function applyImport(app) {
   await app.press('Apply import');

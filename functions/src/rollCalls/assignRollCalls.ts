@@ -1,6 +1,7 @@
 import { uniq, uniqBy } from 'es-toolkit';
 import { accountsCollection } from '../../../domain/accounts/account';
 import type { SafetyEvent } from '../../../domain/events/event';
+import { createRollCall } from '../../../domain/rollCalls/createRollCall';
 import {
   getRollCallId,
   rollCallsCollection,
@@ -10,7 +11,6 @@ import type {
   ReassignRequest,
   StartRollCallsRequest,
 } from '../../../domain/rollCalls/rollCallsCallable';
-import { createRollCall } from '../../../domain/rollCalls/createRollCall';
 import { classGroupsCollection } from '../../../domain/schools/roster';
 import type { CallerContext } from '../core/callable';
 import { retryOnConflict } from '../core/conflicts';

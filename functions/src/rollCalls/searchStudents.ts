@@ -1,8 +1,8 @@
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { defineCollection } from '../../../domain/collection';
-import { schoolDocumentSchema, timestampSchema } from '../../../domain/fields';
 import type { SafetyEvent } from '../../../domain/events/event';
+import { schoolDocumentSchema, timestampSchema } from '../../../domain/fields';
 import type { StudentMatch } from '../../../domain/rollCalls/rollCallsCallable';
 import { studentsCollection } from '../../../domain/schools/roster';
 import { normalizeForSearch } from '../../../domain/text';

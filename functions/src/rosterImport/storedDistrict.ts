@@ -14,7 +14,7 @@ import type { Database } from '../core/database';
 
 /** Remembers which school a source id stands for, so that either side can be renamed. */
 const schoolLinkSchema = schoolDocumentSchema.extend({ source_id: z.string() });
-export type SchoolLink = z.infer<typeof schoolLinkSchema>;
+type SchoolLink = z.infer<typeof schoolLinkSchema>;
 export const schoolLinksCollection = defineCollection('schoolLinks', schoolLinkSchema);
 
 export interface StoredDistrict {

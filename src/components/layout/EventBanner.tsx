@@ -1,10 +1,10 @@
-import { joinDetails } from '../../../domain/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ACTION_LABELS } from '../../../domain/actions/actionType';
 import { formatEventTitle, type SafetyEvent } from '../../../domain/events/event';
 import { formatEventDetails } from '../../../domain/events/eventDetails';
+import { joinDetails } from '../../../domain/text';
 import { ACTION_ICONS } from '../../config/actions';
 import { useAccount } from '../../hooks/useAccount';
 import { useSchool } from '../../hooks/useSchool';
@@ -40,7 +40,7 @@ function BannerRow({ event }: { event: SafetyEvent }): ReactNode {
           </View>
         </View>
         {caption !== '' && (
-          <AppText variant="caption" tone="onFill">
+          <AppText variant="caption" tone="onFill" numberOfLines={1}>
             {caption}
           </AppText>
         )}
@@ -53,7 +53,7 @@ function BannerRow({ event }: { event: SafetyEvent }): ReactNode {
 /** Lists every active event except `excludedEventId`, which the screen already shows. */
 export function EventBanner({ excludedEventId }: { excludedEventId?: string }): ReactNode {
   const theme = useTheme();
-  const maxHeight = useWindowDimensions().height / 4;
+  const maxHeight = useWindowDimensions().height * 0.3;
   const events = useAppSelector(selectActiveEvents).filter(({ id }) => id !== excludedEventId);
   if (events.length === 0) return null;
   return (

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { useDeviceTime } from '../../hooks/useClock';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { OutboxItem } from '../../store/outbox/outboxItem';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { itemDiscarded, refusalChanged } from '../../store/slices/outboxSlice';
-import { useDeviceTime } from '../../hooks/useClock';
 import { AppText } from '../AppText';
 import { Button, ButtonRow } from '../Button';
 

@@ -21,7 +21,7 @@ export function DrillLogRow(): ReactNode {
     <MenuRow
       icon="clipboard"
       tone="caution"
-      title="Drill Log"
+      title="Drill log"
       caption="Past drills and their reports"
       onPress={() => navigation.navigate('DrillLog')}
     />

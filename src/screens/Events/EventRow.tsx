@@ -1,9 +1,9 @@
-import { joinDetails } from '../../../domain/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ACTION_LABELS } from '../../../domain/actions/actionType';
 import type { SafetyEvent } from '../../../domain/events/event';
 import { formatEventDetails } from '../../../domain/events/eventDetails';
+import { joinDetails } from '../../../domain/text';
 import { formatDateTime } from '../../../domain/time';
 import { Badge, DrillBadge } from '../../components/Badge';
 import { RecordRow } from '../../components/RecordRow';

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { toBytes } from '../../support/rosters/uploads';
 
 export const DESKTOP = { viewport: { width: 1280, height: 800 } };
 
@@ -25,4 +26,18 @@ export function getSwitch(app, name: string) {
 export async function saveSheet(app, buttonLabel = 'Save') {
   await app.press(buttonLabel);
   await expect(app.getButton('Close')).toBeHidden();
+}
+
+export async function chooseFiles(app, files) {
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.press('Choose files'),
+  ]);
+  await chooser.setFiles(
+    Object.entries(files).map(([name, content]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: toBytes(content),
+    })),
+  );
 }

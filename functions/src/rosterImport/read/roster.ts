@@ -35,7 +35,7 @@ export interface SourceClass {
   teachers: { email: string; isPrimary: boolean; dates: DateRange }[];
 }
 
-export interface Enrolment {
+interface Enrolment {
   sourceClass: SourceClass;
   dates: DateRange;
 }

@@ -1,4 +1,3 @@
-import { formatPeriod } from '../../../../domain/rollCalls/rollCall';
 import {
   getReportedName,
   type ClassResult,
@@ -11,6 +10,7 @@ import {
   getLocalDate,
 } from '../../../../domain/reports/localTime';
 import { buildTimeline } from '../../../../domain/reports/timeline';
+import { formatPeriod } from '../../../../domain/rollCalls/rollCall';
 import { formatCount, joinDetails } from '../../../../domain/text';
 import { formatElapsed } from '../../../../domain/time';
 import { createTableBlock, formatCounts, type Block, type Cell } from '../paper/paperDocument';

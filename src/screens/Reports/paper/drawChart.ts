@@ -1,5 +1,5 @@
-import type { Theme } from '../../../config/theme';
 import { formatElapsed } from '../../../../domain/time';
+import type { Theme } from '../../../config/theme';
 import type { Chart } from './paperDocument';
 
 export const CHART_HEIGHT = 200;

@@ -6,6 +6,7 @@ import { findNamesakeIds } from '../../../../domain/rollCalls/rosterStudent';
 import { AppText } from '../../../components/AppText';
 import { ScreenFooter, ScreenScroll } from '../../../components/layout/Screen';
 import { EmptyState } from '../../../components/ListStates';
+import { ReportStudentButton } from '../../../components/ReportStudentButton';
 import { CONTENT_COLUMN } from '../../../config/layout';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
@@ -15,7 +16,6 @@ import {
 } from '../../../store/slices/rollCallDraftsSlice';
 import { MarkCounters } from './MarkCounters';
 import { MarkRow } from './MarkRow';
-import { ReportStudentButton } from '../../../components/ReportStudentButton';
 import { SubmitControls } from './SubmitControls';
 
 export function OpenRollCall({ rollCall }: { rollCall: RollCall }): ReactNode {

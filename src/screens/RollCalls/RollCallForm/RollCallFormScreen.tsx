@@ -1,7 +1,7 @@
-import { joinDetails } from '../../../../domain/text';
 import type { ReactNode } from 'react';
 import { formatEventTitle } from '../../../../domain/events/event';
 import { formatClassDetails, type RollCall } from '../../../../domain/rollCalls/rollCall';
+import { joinDetails } from '../../../../domain/text';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { EmptyState } from '../../../components/ListStates';

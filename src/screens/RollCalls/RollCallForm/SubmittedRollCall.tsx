@@ -9,12 +9,12 @@ import { Badge } from '../../../components/Badge';
 import { Callout } from '../../../components/Callout';
 import { ScreenScroll } from '../../../components/layout/Screen';
 import { RecordRow } from '../../../components/RecordRow';
+import { ReportStudentButton } from '../../../components/ReportStudentButton';
 import { MARK_TONES } from '../../../config/marks';
 import { useTimezone } from '../../../hooks/useSchool';
 import { useStaffName } from '../../../hooks/useStaffEntry';
 import { useTheme } from '../../../hooks/useTheme';
 import { MarkCounters } from './MarkCounters';
-import { ReportStudentButton } from '../../../components/ReportStudentButton';
 
 const DISPLAY_ORDER: readonly Mark[] = ['missing', 'with_other', 'absent', 'present'];
 

@@ -1,7 +1,7 @@
-import { joinDetails } from '../../../../domain/text';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SafetyEvent } from '../../../../domain/events/event';
+import { joinDetails } from '../../../../domain/text';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';

@@ -1,6 +1,6 @@
-import { DERIVED_ID_PREFIX } from '../../../../../domain/schools/roster';
 import type { ListField, ListMapping } from '../../../../../domain/rosterImport/listColumns';
 import { UNNAMED_SCHOOL_ID } from '../../../../../domain/rosterImport/preview';
+import { DERIVED_ID_PREFIX } from '../../../../../domain/schools/roster';
 import { normalizeForSearch } from '../../../../../domain/text';
 import { computeSha256 } from '../../../core/hash';
 import { parseEmail } from '../cells';

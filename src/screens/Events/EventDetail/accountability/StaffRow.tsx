@@ -1,4 +1,3 @@
-import { joinDetails } from '../../../../../domain/text';
 import type { ReactNode } from 'react';
 import type { SafetyEvent } from '../../../../../domain/events/event';
 import { describeReach } from '../../../../../domain/push/delivery';
@@ -6,6 +5,7 @@ import {
   RESPONSE_LABELS,
   type AccountabilityRow,
 } from '../../../../../domain/status/accountability';
+import { joinDetails } from '../../../../../domain/text';
 import { formatTime } from '../../../../../domain/time';
 import { AppText } from '../../../../components/AppText';
 import { Badge } from '../../../../components/Badge';

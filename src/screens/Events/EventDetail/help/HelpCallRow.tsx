@@ -1,7 +1,7 @@
-import { joinDetails } from '../../../../../domain/text';
 import type { ReactNode } from 'react';
 import { canAnswerCall, type HelpCall } from '../../../../../domain/help/helpCall';
 import { helpCallable } from '../../../../../domain/help/helpCallable';
+import { joinDetails } from '../../../../../domain/text';
 import { formatTime } from '../../../../../domain/time';
 import { AppText } from '../../../../components/AppText';
 import { Badge } from '../../../../components/Badge';

@@ -1,10 +1,10 @@
-import { joinDetails } from '../../../../../domain/text';
 import { useState, type ReactNode } from 'react';
 import type { SafetyEvent } from '../../../../../domain/events/event';
 import { rollCallsCallable } from '../../../../../domain/rollCalls/rollCallsCallable';
 import { formatStudentDetails } from '../../../../../domain/rollCalls/rosterStudent';
 import type { Sighting } from '../../../../../domain/rollCalls/sighting';
 import { formatStudentName } from '../../../../../domain/schools/roster';
+import { joinDetails } from '../../../../../domain/text';
 import { formatTime } from '../../../../../domain/time';
 import { Button, ButtonRow } from '../../../../components/Button';
 import { ErrorCallout } from '../../../../components/Callout';
