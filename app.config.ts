@@ -45,6 +45,7 @@ const plugins: ExpoConfig['plugins'] = [
   'expo-asset',
   'expo-font',
   'expo-web-browser',
+  './plugins/withConnectionPings',
 ];
 
 if (googleIosClientId) {

@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 /** Packages whose React Native build is not CommonJS. */
 const TRANSFORMED_PACKAGES = [
   'react-native',
@@ -33,9 +31,7 @@ function defineProject(platform) {
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     moduleNameMapper: {
       // The React Native build needs XMLHttpRequest, so the Node build talks to the emulator.
-      '^@firebase/firestore$': path.resolve(
-        'node_modules/@firebase/firestore/dist/index.node.cjs.js',
-      ),
+      '^@firebase/firestore$': require.resolve('@firebase/firestore'),
     },
   };
 }

@@ -1,6 +1,9 @@
 import { mapValues } from 'es-toolkit';
 import type { z } from 'zod';
 
+/** Firestore's limit for an `in` or `array-contains-any` filter. */
+export const MAX_FILTER_VALUE_COUNT = 30;
+
 export interface Identified {
   id: string;
 }

@@ -4,7 +4,7 @@ const path = require('node:path');
 const projectRoot = path.resolve(__dirname, '../..');
 const { exp } = getConfig(projectRoot, { isPublicConfig: true });
 
-// The production config, with its asset paths made absolute.
+// The production config, with its paths made absolute.
 module.exports = JSON.parse(JSON.stringify(exp), (_key, value) =>
   typeof value === 'string' && value.startsWith('./') ? path.join(projectRoot, value) : value,
 );

@@ -9,7 +9,8 @@ import { assertPortsFree, assertProgramsInstalled } from './prerequisites';
 
 function printProblems(output: string): void {
   for (const line of stripVTControlCharacters(output).split('\n')) {
-    if (/^⚠|^\s+at |"severity":"(WARNING|ERROR)"/.test(line)) console.warn(line);
+    if (/^⚠ +(functions|firestore)|^\s+at |"severity":"(WARNING|ERROR)"/.test(line))
+      console.warn(line);
   }
 }
 

@@ -4,13 +4,14 @@ import { defineCollection } from '../collection';
 import { schoolDocumentSchema, timestampSchema } from '../fields';
 import { eventDetailsSchema } from './eventDetails';
 
-export const outcomeSchema = z.enum(['resolved', 'false_alarm', 'drill_complete']);
+export const outcomeSchema = z.enum(['resolved', 'false_alarm', 'drill_complete', 'replaced']);
 export type Outcome = z.infer<typeof outcomeSchema>;
 
 export const OUTCOME_LABELS: Record<Outcome, string> = {
   resolved: 'Resolved',
   false_alarm: 'False alarm',
   drill_complete: 'Drill complete',
+  replaced: 'Replaced by a new alarm',
 };
 
 export const safetyEventSchema = schoolDocumentSchema.extend({
@@ -43,6 +44,8 @@ export const safetyEventSchema = schoolDocumentSchema.extend({
   pinned_by: z.string().nullable(),
   pinned_at: timestampSchema.nullable(),
   mistake_flagged_at: timestampSchema.nullable(),
+  /** True if it was still active when a real Lockdown at its school ended. */
+  has_outlasted_lockdown: z.boolean(),
 });
 export type SafetyEvent = z.infer<typeof safetyEventSchema>;
 
@@ -55,6 +58,11 @@ export function formatEventTitle({ type, is_drill }: EventKind): string {
 
 export function isRealLockdown({ type, is_drill }: EventKind): boolean {
   return type === 'lockdown' && !is_drill;
+}
+
+/** People may still be hiding when such an event ends, because doors are opened in person. */
+export function mayEndWhileHiding(event: SafetyEvent): boolean {
+  return isRealLockdown(event) || event.has_outlasted_lockdown;
 }
 
 export function getAllowedOutcomes({ is_drill }: EventKind): [Outcome, Outcome] {

@@ -2,7 +2,7 @@ import { orderBy, sortBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Account } from '../accounts/account';
 import { isParticipant } from '../accounts/permissions';
-import { defineCollection } from '../collection';
+import { defineCollection, MAX_FILTER_VALUE_COUNT } from '../collection';
 import type { SafetyEvent } from '../events/event';
 import { schoolDocumentSchema, timestampSchema } from '../fields';
 
@@ -18,7 +18,7 @@ const helpCallSchema = schoolDocumentSchema.extend({
   created_at: timestampSchema,
   taken_by: z.string().nullable(),
   taken_at: timestampSchema.nullable(),
-  /** The caller, by reporting safe, or whoever marked the call done. Null while it is open. */
+  /** The caller, by reporting safe, or whoever marked the call done. Null if a later call replaced it. */
   closed_by: z.string().nullable(),
   closed_at: timestampSchema.nullable(),
 });
@@ -57,7 +57,7 @@ export function createHelpCall(
 
 /** The events whose calls `event` shows: itself and those that it was changed from. */
 export function getCallEventIds(event: SafetyEvent): string[] {
-  return [event.id, ...event.changed_from_ids];
+  return [event.id, ...event.changed_from_ids].slice(0, MAX_FILTER_VALUE_COUNT);
 }
 
 export function canAnswerCall(account: Account, call: HelpCall): boolean {

@@ -1,4 +1,4 @@
-import { isRealLockdown } from '../events/event';
+import { mayEndWhileHiding } from '../events/event';
 import type { Recipient } from '../push/device';
 import type { PushPayload } from '../push/pushGateway';
 import { shouldNotify } from './audience';
@@ -31,10 +31,10 @@ export function getAlertStyle(
   if (kind === 'start' && !event.is_drill) {
     return { urgency: 'critical', sound: `alarm_${event.type}` };
   }
-  // People are still hiding when their Lockdown ends, so its own notices stay silent after that.
-  const silentSchoolIds = isRealLockdown(event)
-    ? [...lockdownSchoolIds, event.school_id]
-    : lockdownSchoolIds;
+  const silentSchoolIds =
+    event.state === 'ended' && mayEndWhileHiding(event)
+      ? [...lockdownSchoolIds, event.school_id]
+      : lockdownSchoolIds;
   if (isInLockdown(recipient.school_id, silentSchoolIds)) return { urgency: 'silent', sound: null };
   if (kind === 'need_help' && !event.is_drill) {
     return { urgency: 'critical', sound: 'alarm_assistance' };

@@ -68,6 +68,6 @@ export function getEndOccurrence(event: SafetyEvent, helpCalls: readonly HelpCal
     key: event.id,
     actorId: event.ended_by,
     callerIds: helpCalls.map((call) => call.caller_id),
-    occurredAt: event.ended_at,
+    occurredAt: event.outcome === 'replaced' ? null : event.ended_at,
   };
 }

@@ -1,13 +1,15 @@
 import { uniqBy } from 'es-toolkit';
 import { isRealLockdown, type SafetyEvent } from '../events/event';
 import type { Recipient } from '../push/device';
-import type { PushPayload } from '../push/pushGateway';
+import { pushedAlarmSchema, type PushPayload } from '../push/pushGateway';
 import { getAlertStyle } from './alertStyle';
 import type { Notice } from './notice';
 import { getNoticeText } from './wording';
 
 /** How long a notification is worth delivering. */
 export const NOTIFICATION_TTL_SECONDS = 15 * 60;
+
+const MINOR_KINDS: readonly Notice['kind'][] = ['message', 'now_safe', 'still_open', 'mistake'];
 
 export interface NoticeContext {
   notificationId: string;
@@ -33,12 +35,16 @@ export function planPushes(
 ): PlannedPush[] {
   const { kind, event } = notice;
   // An offline phone keeps only its last push, so a minor one must not displace a stored alarm.
-  const isMinor = kind === 'message' || kind === 'now_safe';
+  const isMinor =
+    MINOR_KINDS.includes(kind) ||
+    (event.is_drill &&
+      activeEvents.some((other) => other.school_id === event.school_id && !other.is_drill));
   const commonFields = {
     ...getNoticeText(kind, event, schoolName, activeEvents),
     kind,
     isDrill: event.is_drill,
     eventId: event.id,
+    ...(kind === 'start' && { alarm: pushedAlarmSchema.parse(event) }),
     notificationId,
     collapseId: kind === 'message' ? `message_${event.id}` : notificationId,
     ttlSeconds: isMinor ? 0 : NOTIFICATION_TTL_SECONDS,

@@ -1,5 +1,10 @@
-import { formatEventTitle, isRealLockdown, type SafetyEvent } from '../events/event';
-import { formatEventDetails } from '../events/eventDetails';
+import {
+  formatEventTitle,
+  isRealLockdown,
+  mayEndWhileHiding,
+  type SafetyEvent,
+} from '../events/event';
+import { formatEventDetails, REASON_OPTIONS } from '../events/eventDetails';
 import { sortEventsByPriority } from '../events/eventPriority';
 import type { NoticeKind } from '../push/pushGateway';
 
@@ -19,9 +24,12 @@ function getOtherSchoolEvents(
 
 function describeStart(event: SafetyEvent, activeEvents: readonly SafetyEvent[]): string {
   const schoolEvents = [event, ...getOtherSchoolEvents(event, activeEvents)];
-  // Anyone can read a lock screen, so no room is named while people are hiding.
-  const location = schoolEvents.some(isRealLockdown) ? null : event.details.location;
-  const details = formatEventDetails({ ...event.details, location });
+  // Anyone can read a lock screen: a typed reason may name a student, and a room someone hiding.
+  const reason =
+    REASON_OPTIONS[event.type].find((option) => option === event.details.reason) ?? null;
+  const details = schoolEvents.some(isRealLockdown)
+    ? ''
+    : formatEventDetails({ ...event.details, reason });
   const instruction = event.is_drill ? 'This is a DRILL.' : 'This is not a drill.';
   return details ? `${details}. ${instruction}` : `${instruction} Open for the procedure.`;
 }
@@ -32,7 +40,7 @@ export function describeEnding(event: SafetyEvent, activeEvents: readonly Safety
   const sentences = [
     stillActive.length > 0 && `Still active: ${stillActive.map(formatEventTitle).join(', ')}.`,
     event.outcome === 'false_alarm' && `The ${formatEventTitle(event)} was a false alarm.`,
-    isRealLockdown(event) && 'Doors are opened in person.',
+    mayEndWhileHiding(event) && 'Doors are opened in person.',
   ].filter(Boolean);
   return sentences.join(' ') || 'No other action is active.';
 }

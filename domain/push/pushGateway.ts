@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { ACTION_TYPES } from '../actions/actionType';
+import { safetyEventSchema } from '../events/event';
+import { timestampSchema } from '../fields';
 import type { Device } from './device';
 
 /** Each name is a file `assets/sounds/<name>.wav`. */
@@ -21,6 +23,11 @@ export const noticeKindSchema = z.enum([
 ]);
 export type NoticeKind = z.infer<typeof noticeKindSchema>;
 
+/** Enough of an event for the app to show it without a connection. */
+export const pushedAlarmSchema = safetyEventSchema
+  .pick({ school_id: true, type: true, started_by: true, alarm_count: true })
+  .extend({ last_alarm_at: timestampSchema });
+
 export const pushPayloadSchema = z.object({
   kind: z.enum([...noticeKindSchema.options, 'test']),
   isDrill: z.boolean(),
@@ -28,6 +35,8 @@ export const pushPayloadSchema = z.object({
   body: z.string(),
   /** Null only for the notification test. */
   eventId: z.string().nullable(),
+  /** Only in a "start". */
+  alarm: pushedAlarmSchema.optional(),
   /** Equal for a push and the listener update about the same occurrence, which sounds once. */
   notificationId: z.string(),
   /** A push replaces an earlier one with the same collapse id. */

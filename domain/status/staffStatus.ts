@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { defineCollection } from '../collection';
+import type { SafetyEvent } from '../events/event';
 import { schoolDocumentSchema, timestampSchema } from '../fields';
+import { formatTime } from '../time';
 
 const staffStatusSchema = schoolDocumentSchema.extend({
   event_id: z.string(),
@@ -26,4 +28,14 @@ export const staffStatusCollection = defineCollection('staffStatus', staffStatus
 /** The id of an account's status row or receipt in an event. */
 export function getEventAccountId(eventId: string, accountId: string): string {
   return `${eventId}_${accountId}`;
+}
+
+/** Such as "2:05 PM", with a warning if everyone has been alerted again since. */
+export function formatStatusTime(
+  { updated_at }: StaffStatus,
+  event: SafetyEvent,
+  timezone: string,
+): string {
+  const isOutdated = event.alarm_count > 1 && updated_at < (event.last_alarm_at ?? 0);
+  return formatTime(updated_at, timezone) + (isOutdated ? ', before the latest alarm' : '');
 }

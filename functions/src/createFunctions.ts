@@ -3,7 +3,7 @@ import { messagesCollection } from '../../domain/messages/message';
 import { staffStatusCollection } from '../../domain/status/staffStatus';
 import { createAlarmFunction } from './alarm/alarmFunction';
 import type { CloudFunctions, ServerServices } from './core/services';
-import { createCreationTrigger, createWriteTrigger } from './core/trigger';
+import { ALWAYS_WARM, createCreationTrigger, createWriteTrigger } from './core/trigger';
 import { createDistrictFunctions } from './district/districtFunctions';
 import { createEventsFunction } from './events/eventsFunction';
 import { handleStatusChange } from './help/handleStatusChange';
@@ -29,8 +29,10 @@ export function createFunctions(services: ServerServices): CloudFunctions {
     ...createRosterImportFunctions(services),
     ...createReportFunctions(services),
     ...createPushFunctions(services),
-    onStatusWritten: createWriteTrigger(staffStatusCollection, (change) =>
-      handleStatusChange(services, change),
+    onStatusWritten: createWriteTrigger(
+      staffStatusCollection,
+      (change) => handleStatusChange(services, change),
+      ALWAYS_WARM,
     ),
     onMessageCreated: createCreationTrigger(messagesCollection, (message) =>
       handleMessage(services, message),

@@ -1,16 +1,12 @@
 import { limit, orderBy } from 'firebase/firestore';
-import { getSchoolScope, type SchoolScope } from '../../domain/accounts/permissions';
+import type { SchoolScope } from '../../domain/accounts/permissions';
 import { rollCallsCollection, type RollCall } from '../../domain/rollCalls/rollCall';
 import { toRosterStudent, type RosterStudent } from '../../domain/rollCalls/rosterStudent';
 import { sightingsCollection, type Sighting } from '../../domain/rollCalls/sighting';
-import {
-  classGroupsCollection,
-  studentsCollection,
-  type ClassGroup,
-} from '../../domain/schools/roster';
+import { studentsCollection } from '../../domain/schools/roster';
 import type { Unsubscribe } from '../services';
 import type { Backend } from './backend';
-import { buildQuery, fetchDocuments, listenToQuery, type Observer } from './documents';
+import { buildQuery, listenToQuery, type Observer } from './documents';
 import type { EventScope } from './eventScope';
 
 const ASSIGNED_ROLL_CALL_LIMIT = 100;
@@ -49,9 +45,4 @@ export function listenToActiveStudents(
     ...observer,
     onData: (students) => observer.onData(students.map(toRosterStudent)),
   });
-}
-
-export function fetchActiveClasses(backend: Backend, scope: SchoolScope): Promise<ClassGroup[]> {
-  const filters = { ...getSchoolScope(scope), active: true };
-  return fetchDocuments(buildQuery(backend, classGroupsCollection, filters));
 }

@@ -1,8 +1,10 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import type { Unsubscribe } from '../services';
+import { showPushedAlarms } from '../store/alerts/showPushedAlarms';
 import { networkChanged, reconnect, setForegroundState } from '../store/slices/connectionSlice';
 import type { AppDispatch } from '../store/types';
+import { readDeliveredPushes } from './push/deliveredPushes';
 
 /** A hidden browser tab keeps running and gets no pushes, so it counts as open. */
 function isForeground(status: AppStateStatus): boolean {
@@ -42,7 +44,10 @@ export function watchConnectivity(dispatch: AppDispatch): Unsubscribe {
     dispatch(setForegroundState(isForeground(status)));
     if (status !== 'active') return;
     void NetInfo.refresh();
-    dispatch(reconnect());
+    void readDeliveredPushes().then((payloads) => {
+      dispatch(showPushedAlarms(payloads));
+      dispatch(reconnect());
+    });
   });
 
   return () => {

@@ -4,6 +4,7 @@ import { getAccessKey, getVisibleScope, isAdministrator } from '../../domain/acc
 import type { SafetyEvent } from '../../domain/events/event';
 import { getEventScope } from '../api/eventScope';
 import { createPushListeners } from './alerts/pushListeners';
+import { createCallForwarders } from './outbox/forwardRefusedCalls';
 import { createOutboxSenders } from './outbox/outboxSenders';
 import { createSessionListeners } from './session/sessionListeners';
 import { createAccountabilityListeners } from './slices/accountabilitySlice';
@@ -46,6 +47,7 @@ export function getRequiredListeners(state: RootState, now: number): Listener[] 
   const listeners = [
     ...createSessionListeners(account),
     ...createOutboxSenders(account, state),
+    ...createCallForwarders(state),
     ...createPushListeners(account, state),
   ];
   if (scope) listeners.push(...createSchoolListeners(scope));

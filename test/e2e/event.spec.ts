@@ -172,8 +172,10 @@ test('older messages load on demand, and a new one does not move the reader @con
 }) => {
   const event = await district.addEvent(teacher, { type: 'hold' });
   // One at a time, because the emulator starts a process for each concurrent trigger.
-  for (let index = 0; index < 31; index += 1)
-    await addMessages(district, event, teacher, 1).then(() => delay(100));
+  for (let index = 0; index < 31; index += 1) {
+    await addMessages(district, event, teacher, 1);
+    await delay(150);
+  }
   const maya = await openApp(teacher);
   await maya.openEvent('Hold');
   await expect(maya.page.getByRole('article')).toHaveCount(30);

@@ -1,3 +1,4 @@
+import { addStatuses } from '../support/eventData';
 import { createOverrides } from '../support/testSchool';
 import { getMessage, getOwnStatus, markRestPresent, sendMessage } from './support/eventActions';
 import { expect, test } from './support/fixtures';
@@ -13,7 +14,10 @@ test('yesterday’s unended Lockdown does not stop today’s alarm @lockdown', a
   teacher,
   colleague,
 }) => {
-  await district.addEvent(colleague, { activated_at: Date.now() - 24 * 3_600_000 });
+  const forgotten = await district.addEvent(colleague, {
+    activated_at: Date.now() - 24 * 3_600_000,
+  });
+  await addStatuses(district, forgotten, [teacher]);
   const [maya, ben] = await Promise.all([openApp(teacher), openApp(colleague)]);
 
   await maya.press('Lockdown');
@@ -22,7 +26,8 @@ test('yesterday’s unended Lockdown does not stop today’s alarm @lockdown', a
 
   await pushes.expect([colleague], ALARM);
   await expect.poll(() => ben.sounds).toEqual(['alarm_lockdown']);
-  await expect(maya.getText(/Alerted again by Maya Torres/)).toBeVisible();
+  await expect(maya.getText(/Started by Maya Torres/)).toBeVisible();
+  await expect(getOwnStatus(maya), 'yesterday’s Safe does not count today').toBeHidden();
 });
 
 test('after the alarm, nothing up to and including the end makes a sound @lockdown', async ({
@@ -41,7 +46,8 @@ test('after the alarm, nothing up to and including the end makes a sound @lockdo
   await maya.startAction('Lockdown');
   await pushes.expect([principal], ALARM);
   await Promise.all([maya.expectEventOpen('Lockdown'), dana.openEvent('Lockdown')]);
-  const countdownVibrationCount = maya.vibrationCount;
+  await expect.poll(() => dana.sounds).toEqual(['alarm_lockdown']);
+  const earlierVibrationCounts = [maya.vibrationCount, dana.vibrationCount];
   await expect(maya.page.locator('body')).toHaveCSS('background-color', 'rgb(0, 0, 0)');
 
   await maya.press('Door locked');
@@ -65,7 +71,7 @@ test('after the alarm, nothing up to and including the end makes a sound @lockdo
 
   await expect(maya.getText('This Lockdown has ended')).toBeVisible();
   expect([maya.sounds, dana.sounds]).toEqual([[], ['alarm_lockdown']]);
-  expect([maya.vibrationCount, dana.vibrationCount]).toEqual([countdownVibrationCount, 0]);
+  expect([maya.vibrationCount, dana.vibrationCount]).toEqual(earlierVibrationCounts);
 });
 
 test('a Secure changed to Lockdown and then ended is no all-clear, and its call stays in view @lockdown', async ({

@@ -126,7 +126,7 @@ test('a school with periods starts one period @roll-call', async ({
   principal,
 }) => {
   const event = await district.addEvent(principal, { type: 'evacuate' });
-  for (const period of ['1', '2'])
+  for (const period of ['1', '2,3'])
     await district.addClass(school, { period, homeroom_staff_id: teacher.id });
   const dana = await openApp(principal);
   await dana.openEvent('Evacuate');
@@ -137,7 +137,7 @@ test('a school with periods starts one period @roll-call', async ({
 
   await expect
     .poll(() => db.find(rollCallsCollection, { event_id: event.id }))
-    .toMatchObject([{ period: '2' }]);
+    .toMatchObject([{ period: '2,3' }]);
 });
 
 test('30 students are marked offline across a restart and submitted once @roll-call', async ({

@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
+import { setBrightnessAsync } from 'expo-brightness';
+import { disableNetwork } from 'firebase/firestore';
 import { planPushes } from '../../domain/notifications/pushPlan';
 import { toRecipient } from '../../domain/push/device';
 import { phone } from './support/notificationsMock';
 import { openPhoneApp, renderPhoneApp, runNavigation } from './support/phoneApp';
-import { closeApp, createSchool, pressButton } from './support/renderApp';
+import { closeApp, createSchool, pressButton, renderApp } from './support/renderApp';
 
 /** Opens a principal's app during a Hold, and returns a builder of that Hold's pushes. */
 async function openAppDuringHold() {
@@ -76,4 +78,20 @@ test('in the foreground the app sounds a repeated push once and the system stays
 
   expect(behaviors[0]).toMatchObject({ shouldShowBanner: true, shouldPlaySound: false });
   expect(createAudioPlayer().play).toHaveBeenCalledTimes(1);
+});
+
+test('a Lockdown known only from its push dims the screen and takes a Need Help', async () => {
+  const { district, teacher, principal } = await createSchool();
+  await openPhoneApp(teacher);
+  await screen.findByRole('button', { name: 'Lockdown' });
+  await closeApp();
+  const notice = { kind: 'start', event: await district.addEvent(principal), actorId: null };
+  const context = { notificationId: 'start', schoolName: 'Cedar Ridge', activeEvents: [] };
+  phone.trayPayloads = [planPushes(notice, [toRecipient(teacher)], context)[0].payload];
+
+  renderApp(({ backend }) => void disableNetwork(backend.firestore));
+
+  await pressButton(/Lockdown is active/);
+  expect(await screen.findByRole('button', { name: 'I Need Help' })).toBeVisible();
+  expect(setBrightnessAsync).toHaveBeenCalledWith(0.15);
 });

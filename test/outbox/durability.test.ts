@@ -4,7 +4,13 @@ import { eventsCallable } from '../../domain/events/eventCallables';
 import { queueMessage } from '../../src/store/slices/messagesSlice';
 import { accountReceived, sessionExpired } from '../../src/store/slices/sessionSlice';
 import { waitUntil } from '../support/waitUntil';
-import { createOutboxFixture, readMessageBodies, server } from './support/outboxFixture';
+import {
+  createOutboxFixture,
+  readMessageBodies,
+  readStatus,
+  server,
+  tapStatus,
+} from './support/outboxFixture';
 
 test('a queued message survives an expired session', async () => {
   const { event, teacher, openPhone } = await createOutboxFixture();
@@ -58,4 +64,19 @@ test('a write that hangs does not hold back the next alarm', async () => {
   await district.addEvent(colleague, { type: 'lockdown' });
 
   await expect.poll(() => phone.sounds, { timeout: 30_000 }).toEqual(['alarm_lockdown']);
+});
+
+test('a Need Help that waited past its event’s end moves to the event that replaced it', async () => {
+  const { district, event, teacher, principal, openPhone } = await createOutboxFixture();
+  const phone = await openPhone();
+  phone.setLinkMode('dropped');
+  await tapStatus(phone, event, 'need_help', 'Trapped');
+  const lockdown = await district.addEvent(principal, { changed_from_ids: [event.id] });
+  await server.call(principal, eventsCallable, 'end', { event_id: event.id, outcome: 'resolved' });
+
+  phone.setLinkMode('up');
+
+  await expect
+    .poll(() => readStatus(lockdown, teacher), { timeout: 30_000 })
+    .toMatchObject({ status: 'need_help', note: 'Trapped' });
 });

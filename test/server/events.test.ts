@@ -65,3 +65,16 @@ test('an instruction cannot be pinned after the end', async () => {
     server.call(principal, eventsCallable, 'pinInstruction', { event_id, text: 'Stay' }),
   ).rejects.toThrow('not active');
 });
+
+test('an event that outlasts a Lockdown ends without a sound', async () => {
+  const { district, teacher, principal, endEvent } = await createActiveEvent();
+  const secure = await district.addEvent(teacher, { type: 'secure' });
+  await endEvent(principal);
+
+  await server.call(principal, eventsCallable, 'end', { event_id: secure.id, outcome: 'resolved' });
+
+  expect(server.getPushes(teacher).at(-1)).toMatchObject({
+    sound: null,
+    body: 'Doors are opened in person.',
+  });
+});

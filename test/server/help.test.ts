@@ -9,6 +9,7 @@ import { buildStatus } from '../support/eventData';
 import { createLinked, createTestSchool } from '../support/testSchool';
 import { createTestServer } from '../support/testServer';
 import { describeCallableAccess } from './support/callableAccess';
+import { completeStart } from './support/starts';
 
 const server = await createTestServer();
 const { db, services } = server;
@@ -122,4 +123,47 @@ test('a first Safe notifies nobody', async () => {
   await handleStatusChange(services, changes[0]);
 
   expect(server.getPushes(principal)).toEqual([]);
+});
+
+test('the starter’s own Safe leaves their Assistance call open', async () => {
+  const { teacher } = await createTestSchool(db);
+  const { event_id } = await completeStart(server, teacher, { type: 'assistance' });
+  const safe = buildStatus({ ...teacher, id: event_id }, teacher, {
+    updated_at: services.getTime() + 1,
+  });
+
+  await handleStatusChange(services, { before: safe, after: safe });
+
+  expect(await db.find(helpCallsCollection, { event_id })).toMatchObject([{ closed_at: null }]);
+});
+
+test('a second tap on Need Help keeps the note and who is on the way', async () => {
+  const { principal, changes, readCalls } = await createStatusChanges(
+    { status: 'need_help', note: 'Smoke' },
+    { status: 'need_help' },
+  );
+  await handleStatusChange(services, changes[0]);
+  await server.call(principal, helpCallable, 'take', { call_id: (await readCalls())[0].id });
+
+  await handleStatusChange(services, changes[1]);
+
+  expect(await readCalls()).toMatchObject([
+    { closed_at: 1 },
+    { closed_at: null, note: 'Smoke', taken_by: principal.id },
+  ]);
+});
+
+test('a note sent after Help given reopens the call and alerts again', async () => {
+  const needHelp = { status: 'need_help', call_id: randomUUID() };
+  const laterNote = { ...needHelp, note: 'Again', revision: 2, updated_at: services.getTime() + 1 };
+  const { principal, changes, readCalls } = await createStatusChanges(needHelp, laterNote);
+  await handleStatusChange(services, changes[0]);
+  const [{ id: call_id }] = await readCalls();
+  for (const operation of ['take', 'close'])
+    await server.call(principal, helpCallable, operation, { call_id });
+
+  await handleStatusChange(services, changes[1]);
+
+  expect(await readCalls()).toMatchObject([{ closed_at: null, taken_by: null, note: 'Again' }]);
+  expect(server.getPushes(principal)).toHaveLength(2);
 });

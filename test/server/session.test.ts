@@ -125,6 +125,17 @@ test.each([
   expect((await requestApproval('google', account.email)).status).toBe(expectedStatus);
 });
 
+test('a personal Microsoft account is refused', async () => {
+  const claims = {
+    tid: PERSONAL_TENANT_ID,
+    iss: `https://login.microsoftonline.com/${PERSONAL_TENANT_ID}/v2.0`,
+  };
+
+  await expect(requestApproval('microsoft', (await addAccount()).email, claims)).rejects.toThrow(
+    'could not be verified',
+  );
+});
+
 test('a link is never overwritten', async () => {
   const account = await addAccount();
   await requestApproval('google', account.email);

@@ -1,5 +1,4 @@
 import {
-  canRealert,
   COUNTDOWN_EXPIRY_MS,
   COUNTDOWN_MS,
   getStartResult,
@@ -11,8 +10,9 @@ import type { CallerContext } from '../core/callable';
 import { isAlreadyExists, retryOnConflict } from '../core/conflicts';
 import type { Database, Versioned } from '../core/database';
 import type { ServerServices } from '../core/services';
-import { closeCountdown, requireStarter, writeCancellation } from './countdown';
+import { closeCountdown, requireStarter } from './countdown';
 import { eventLocksCollection, getEventLockId } from './eventLock';
+import { joinActiveEvent } from './joinActiveEvent';
 import { raiseAlarm } from './raiseAlarm';
 
 type StoredEvent = Versioned<SafetyEvent>;
@@ -40,20 +40,6 @@ async function findLockHolder(db: Database, event: SafetyEvent): Promise<StoredE
   return holder?.data.state === 'active' ? holder : undefined;
 }
 
-async function mergeIntoActiveEvent(
-  services: ServerServices,
-  countdown: StoredEvent,
-  active: StoredEvent,
-): Promise<StartResult> {
-  if (!countdown.data.is_realert || !canRealert(active.data, services.getTime())) {
-    return closeCountdown(services.db, countdown, 'already_active', active.data.id);
-  }
-  const batch = services.db.createBatch();
-  const result = writeCancellation(batch, countdown, 'realerted', active.data.id);
-  await raiseAlarm(services, batch, countdown.data, active);
-  return result;
-}
-
 export function activateEvent(
   context: CallerContext,
   { event_id }: { event_id: string },
@@ -78,7 +64,7 @@ export function activateEvent(
     } catch (error) {
       const holder = isAlreadyExists(error) && (await findLockHolder(db, event));
       if (!holder) throw error;
-      return mergeIntoActiveEvent(context, countdown, holder);
+      return joinActiveEvent(context, countdown, holder);
     }
   });
 }

@@ -18,9 +18,6 @@ import { retryOnConflict } from '../core/conflicts';
 import type { Batch, Database, Versioned } from '../core/database';
 import { createAccessRefusal, createRefusal, requireInScope } from '../core/refusal';
 
-/** Keeps the listener for a chain's help calls within Firestore's limit for an `in` filter. */
-const MAX_CHANGE_CHAIN_LENGTH = 9;
-
 export function requireStarter(caller: Account, event: SafetyEvent): void {
   if (requireInScope(caller, event).started_by !== caller.id) throw createAccessRefusal();
 }
@@ -40,10 +37,9 @@ export async function closeCountdown(
   db: Database,
   countdown: Versioned<SafetyEvent>,
   reason: SafetyEvent['cancel_reason'],
-  mergedIntoId: string | null = null,
 ): Promise<StartResult> {
   const batch = db.createBatch();
-  const result = writeCancellation(batch, countdown, reason, mergedIntoId);
+  const result = writeCancellation(batch, countdown, reason, null);
   await batch.commit();
   return result;
 }
@@ -66,14 +62,14 @@ async function buildCountdown(
   if (request.is_drill && !canRunDrill(caller.role, setting)) {
     throw createRefusal('permission-denied', `Your role cannot run ${label} drills.`);
   }
-  const chain =
-    previous?.school_id === school.id ? [previous.id, ...previous.changed_from_ids] : [];
+  // An answer in a drill must not close a real event's call for help.
+  const isLinked = previous?.school_id === school.id && (previous.is_drill || !request.is_drill);
   return createCountdownEvent(request, {
     district_id: setting.district_id,
     started_by: caller.id,
     created_at: receivedAt,
     procedure_text: setting.procedure_text,
-    changed_from_ids: chain.slice(0, MAX_CHANGE_CHAIN_LENGTH),
+    changed_from_ids: isLinked ? [previous.id, ...previous.changed_from_ids] : [],
   });
 }
 

@@ -8,7 +8,7 @@ import { commitAndNotify } from '../notifications/notify';
 
 /** An Assistance goes to the response team only if a member other than the starter can be reached. */
 async function chooseAudience(
-  { db, getTime }: ServerServices,
+  { db, getTime, isPushConfigured }: ServerServices,
   start: SafetyEvent,
 ): Promise<SafetyEvent['audience']> {
   if (start.type !== 'assistance') return 'school';
@@ -18,7 +18,10 @@ async function chooseAudience(
     alerts_allowed: true,
   });
   const isTeamReachable = devices.some(
-    (device) => device.account_id !== start.started_by && !isDeviceDormant(device, getTime()),
+    (device) =>
+      device.account_id !== start.started_by &&
+      isPushConfigured(device.platform) &&
+      !isDeviceDormant(device, getTime()),
   );
   return isTeamReachable ? 'team' : 'school';
 }
@@ -38,6 +41,7 @@ export async function raiseAlarm(
     state: 'active',
     activated_at: target.data.activated_at ?? now,
     audience: await chooseAudience(services, start),
+    changed_from_ids: target.data.changed_from_ids,
     alarm_count: target.data.alarm_count + 1,
     last_alarm_at: now,
     last_alarm_by: start.started_by,

@@ -1,11 +1,15 @@
 import {
   onDocumentCreated,
   onDocumentWritten,
+  type DocumentOptions,
   type DocumentSnapshot,
 } from 'firebase-functions/firestore';
 import { parseDocument, type Collection, type Identified } from '../../../domain/collection';
 
 export type Trigger = ReturnType<typeof onDocumentCreated | typeof onDocumentWritten>;
+
+/** For a function whose first call in weeks may be an emergency. */
+export const ALWAYS_WARM = { minInstances: 1 };
 
 export interface DocumentChange<Doc> {
   before: Doc | undefined;
@@ -35,11 +39,14 @@ export function createCreationTrigger<Doc extends Identified>(
 export function createWriteTrigger<Doc extends Identified>(
   collection: Collection<Doc>,
   handler: (change: DocumentChange<Doc>) => Promise<void>,
+  options: Pick<DocumentOptions, 'minInstances'>,
 ): Trigger {
-  return onDocumentWritten({ document: `${collection.name}/{id}`, retry: true }, ({ data }) =>
-    handler({
-      before: parseSnapshot(collection, data?.before),
-      after: parseSnapshot(collection, data?.after),
-    }),
+  return onDocumentWritten(
+    { ...options, document: `${collection.name}/{id}`, retry: true },
+    ({ data }) =>
+      handler({
+        before: parseSnapshot(collection, data?.before),
+        after: parseSnapshot(collection, data?.after),
+      }),
   );
 }

@@ -1,30 +1,51 @@
-import { eventsCollection, getAllowedOutcomes, type Outcome } from '../../../domain/events/event';
+import { getSchoolScope } from '../../../domain/accounts/permissions';
+import {
+  eventsCollection,
+  getAllowedOutcomes,
+  isRealLockdown,
+  type Outcome,
+  type SafetyEvent,
+} from '../../../domain/events/event';
 import { eventLocksCollection, getEventLockId } from '../alarm/eventLock';
 import type { CallerContext } from '../core/callable';
 import { retryOnConflict } from '../core/conflicts';
+import type { Batch, Database } from '../core/database';
 import { createRefusal } from '../core/refusal';
 import { commitAndNotify } from '../notifications/notify';
-import { writePendingReport } from '../reports/pendingReport';
 import { loadEvent, requireActive } from './loadEvent';
+import { writeEnding } from './writeEnding';
+
+async function markOtherActiveEvents(
+  db: Database,
+  batch: Batch,
+  lockdown: SafetyEvent,
+): Promise<void> {
+  const activeEvents = await db.find(eventsCollection, {
+    ...getSchoolScope(lockdown),
+    state: 'active',
+  });
+  for (const { id } of activeEvents) {
+    if (id !== lockdown.id) batch.update(eventsCollection, id, { has_outlasted_lockdown: true });
+  }
+}
 
 export function endEvent(
   context: CallerContext,
   { event_id, outcome }: { event_id: string; outcome: Outcome },
 ): Promise<void> {
-  const { db, caller, getTime } = context;
+  const { db, caller } = context;
   return retryOnConflict(async () => {
-    const { data, unchanged } = await loadEvent(context, event_id);
+    const stored = await loadEvent(context, event_id);
+    const { data } = stored;
     if (data.state === 'ended') return;
     requireActive(data);
     if (!getAllowedOutcomes(data).includes(outcome)) {
       throw createRefusal('invalid-argument', 'That outcome does not fit this event.');
     }
-    const changes = { state: 'ended', ended_at: getTime(), ended_by: caller.id, outcome } as const;
-    const event = { ...data, ...changes };
     const batch = db.createBatch();
-    batch.update(eventsCollection, event.id, changes, unchanged);
+    const event = writeEnding(context, batch, stored, outcome);
     if (!event.is_drill) batch.delete(eventLocksCollection, getEventLockId(event));
-    writePendingReport(batch, event);
+    if (isRealLockdown(event)) await markOtherActiveEvents(db, batch, event);
     await commitAndNotify(context, batch, { kind: 'end', event, actorId: caller.id }, event.id);
   });
 }

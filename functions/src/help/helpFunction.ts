@@ -23,11 +23,14 @@ function updateCall(
   });
 }
 
-function takeCall(context: CallerContext, { call_id }: CallRequest): Promise<void> {
+function takeCall(
+  context: CallerContext,
+  { call_id, replaces_id }: CallRequest & { replaces_id: string | null },
+): Promise<void> {
   const { caller, getTime } = context;
   return updateCall(context, call_id, ({ taken_by }) => {
     if (taken_by === caller.id) return null;
-    if (taken_by !== null) {
+    if (taken_by !== null && taken_by !== replaces_id) {
       throw createRefusal('failed-precondition', 'Someone else is already on the way.');
     }
     return { taken_by: caller.id, taken_at: getTime() };

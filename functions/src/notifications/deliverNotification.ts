@@ -1,5 +1,5 @@
 import * as logger from 'firebase-functions/logger';
-import type { SafetyEvent } from '../../../domain/events/event';
+import { eventsCollection, type SafetyEvent } from '../../../domain/events/event';
 import { planPushes } from '../../../domain/notifications/pushPlan';
 import type { DeviceSendResult, PushSender } from '../../../domain/push/pushGateway';
 import type { ServerServices } from '../core/services';
@@ -31,6 +31,23 @@ async function sendToUnsettledDevices(
   return results.flat();
 }
 
+/** True when the first attempt at an alarm for the response team reached none of its members. */
+function hasMissedTeam(
+  pending: PendingNotification,
+  event: SafetyEvent,
+  results: DeviceSendResult[],
+): boolean {
+  if (
+    pending.kind !== 'start' ||
+    event.audience !== 'team' ||
+    pending.settled_device_ids.length > 0
+  )
+    return false;
+  return !results.some(
+    ({ device, status }) => device.is_responder && device.alerts_allowed && status === 'accepted',
+  );
+}
+
 /** Returns a function that stops the renewal. */
 function startLeaseRenewal({ db, getTime }: ServerServices, id: string): () => void {
   const timer = setInterval(() => {
@@ -55,6 +72,17 @@ export async function deliverNotification(
   try {
     const audience = await loadAudience(services.db, event);
     const results = await sendToUnsettledDevices(services.push, pending, event, audience);
+    if (hasMissedTeam(pending, event, results)) {
+      await services.db
+        .createBatch()
+        .update(eventsCollection, event.id, { audience: 'school' })
+        .commit();
+      const remaining = { ...pending, settled_device_ids: results.map(({ device }) => device.id) };
+      const widenedEvent = { ...event, audience: 'school' } as const;
+      results.push(
+        ...(await sendToUnsettledDevices(services.push, remaining, widenedEvent, audience)),
+      );
+    }
     stopLeaseRenewal();
     await recordResults(services, pending, audience.devices, results);
   } catch (error) {

@@ -1,8 +1,11 @@
-import { delay } from 'es-toolkit';
+import { delay, union } from 'es-toolkit';
 import { eventsCollection, type SafetyEvent } from '../../../domain/events/event';
 import { NOTIFICATION_TTL_SECONDS } from '../../../domain/notifications/pushPlan';
+import { receiptsCollection } from '../../../domain/push/delivery';
+import { devicesCollection } from '../../../domain/push/device';
 import type { NoticeKind } from '../../../domain/push/pushGateway';
 import { isConflict } from '../core/conflicts';
+import type { Database } from '../core/database';
 import type { ServerServices } from '../core/services';
 import { deliverNotification } from './deliverNotification';
 import {
@@ -18,6 +21,25 @@ const KINDS_SENT_AFTER_END: readonly NoticeKind[] = ['end', 'need_help', 'roll_c
 function isStale(pending: PendingNotification, event: SafetyEvent, now: number): boolean {
   if (now - pending.created_at > NOTIFICATION_TTL_SECONDS * 1000) return true;
   return event.state !== 'active' && !KINDS_SENT_AFTER_END.includes(pending.kind);
+}
+
+/** Someone who has seen the alarm may be hiding by now, so a late attempt leaves their devices out. */
+async function settleSeenDevices(
+  db: Database,
+  pending: PendingNotification,
+): Promise<PendingNotification> {
+  if (pending.kind !== 'start') return pending;
+  const [receipts, devices] = await Promise.all([
+    db.find(receiptsCollection, { event_id: pending.event_id }),
+    db.find(devicesCollection, { school_id: pending.school_id }),
+  ]);
+  const seenIds = receipts
+    .filter(({ seen_at }) => seen_at >= pending.created_at)
+    .map(({ account_id }) => account_id);
+  const seenDeviceIds = devices
+    .filter(({ account_id }) => seenIds.includes(account_id))
+    .map(({ id }) => id);
+  return { ...pending, settled_device_ids: union(pending.settled_device_ids, seenDeviceIds) };
 }
 
 /** Takes over notification `id` if its lease has expired. Returns true if it was found done. */
@@ -39,7 +61,7 @@ export async function resumeNotification(services: ServerServices, id: string): 
     if (isConflict(error)) return false;
     throw error;
   }
-  if (shouldSend) await deliverNotification(services, pending, event);
+  if (shouldSend) await deliverNotification(services, await settleSeenDevices(db, pending), event);
   return !shouldSend;
 }
 

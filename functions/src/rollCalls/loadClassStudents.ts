@@ -1,9 +1,7 @@
 import { chunk, uniqBy } from 'es-toolkit';
+import { MAX_FILTER_VALUE_COUNT } from '../../../domain/collection';
 import { studentsCollection, type Student } from '../../../domain/schools/roster';
 import type { Database } from '../core/database';
-
-/** Firestore's limit for an `array-contains-any` filter. */
-const MAX_FILTER_VALUE_COUNT = 30;
 
 /** The active students who are in any of `classIds`. */
 export async function loadClassStudents(

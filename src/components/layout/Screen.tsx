@@ -32,7 +32,7 @@ export function Screen({ header, eventId, children }: Props): ReactNode {
         <OfflineBanner />
         <SoundPrompt />
         <StorageWarning />
-        {isTab && <UnsentItemsStrip />}
+        <UnsentItemsStrip excludedEventId={eventId} />
         {isTab && <NotificationWarning />}
       </View>
       {children}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useDeviceTime } from '../../hooks/useClock';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import type { OutboxItem } from '../../store/outbox/outboxItem';
+import { isCallForHelp, type OutboxItem } from '../../store/outbox/outboxItem';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { itemDiscarded, refusalChanged } from '../../store/slices/outboxSlice';
 import { AppText } from '../AppText';
@@ -15,7 +15,6 @@ export function DeliveryState({ item }: { item: OutboxItem }): ReactNode {
   const dispatch = useAppDispatch();
   const isOffline = useAppSelector(selectIsOffline);
   const isSlow = useDeviceTime(1_000) - item.queuedAt > SLOW_SEND_MS;
-  const isCallForHelp = item.kind === 'status' && item.fields.status === 'need_help';
 
   if (item.refusal === null && !isOffline && !isSlow) {
     return (
@@ -31,7 +30,7 @@ export function DeliveryState({ item }: { item: OutboxItem }): ReactNode {
           ? 'Not sent yet. Waiting for a connection.'
           : `Not sent. ${item.refusal}`}
       </AppText>
-      {isCallForHelp && (
+      {isCallForHelp(item) && (
         <AppText variant="heading" tone="danger">
           Call emergency services now.
         </AppText>

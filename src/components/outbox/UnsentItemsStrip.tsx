@@ -3,7 +3,7 @@ import { RESPONSE_LABELS } from '../../../domain/status/accountability';
 import { formatCount } from '../../../domain/text';
 import { useTheme } from '../../hooks/useTheme';
 import { useAppSelector } from '../../store/hooks';
-import type { OutboxItem } from '../../store/outbox/outboxItem';
+import { isCallForHelp, type OutboxItem } from '../../store/outbox/outboxItem';
 import { selectUnsentItems } from '../../store/slices/outboxSlice';
 import { WarningStrip } from '../layout/WarningStrip';
 import { RecordRow } from '../RecordRow';
@@ -32,7 +32,11 @@ function UnsentItems({ items }: { items: UnsentItem[] }): ReactNode {
     <>
       <WarningStrip
         icon="cloud-upload"
-        text={`${formatCount(items.length, 'item')} not sent`}
+        text={
+          items.some(isCallForHelp)
+            ? 'Need Help not sent. Call emergency services.'
+            : `${formatCount(items.length, 'item')} not sent`
+        }
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -49,7 +53,9 @@ function UnsentItems({ items }: { items: UnsentItem[] }): ReactNode {
 }
 
 /** Keeps unsent items in view after the person has left the screen where they entered them. */
-export function UnsentItemsStrip(): ReactNode {
-  const items = useAppSelector(selectUnsentItems);
+export function UnsentItemsStrip({ excludedEventId }: { excludedEventId?: string }): ReactNode {
+  const items = useAppSelector(selectUnsentItems).filter(
+    ({ scope }) => scope.event_id !== excludedEventId,
+  );
   return items.length > 0 && <UnsentItems items={items} />;
 }

@@ -11,14 +11,14 @@ import { useTimezone } from '../../hooks/useSchool';
 import { useTheme } from '../../hooks/useTheme';
 import { useAppSelector } from '../../store/hooks';
 import { selectQueuedSubmission } from '../../store/slices/rollCallDraftsSlice';
-import { selectIsReassigned } from '../../store/slices/rollCallsSlice';
+import { selectIsDraftOrphaned } from '../../store/slices/rollCallsSlice';
 
 export function RollCallRow({ rollCall }: { rollCall: RollCall }): ReactNode {
   const theme = useTheme();
   const navigation = useNavigation();
   const timezone = useTimezone(rollCall.school_id);
   const submission = useAppSelector((state) => selectQueuedSubmission(state, rollCall));
-  const isReassigned = useAppSelector((state) => selectIsReassigned(state, rollCall.id));
+  const isOrphaned = useAppSelector((state) => selectIsDraftOrphaned(state, rollCall.id));
   const { id, event_id, roster, marks } = rollCall;
   const isOpen = rollCall.state === 'open';
   return (
@@ -32,8 +32,7 @@ export function RollCallRow({ rollCall }: { rollCall: RollCall }): ReactNode {
       badges={
         <>
           {rollCall.is_drill && <DrillBadge />}
-          {submission && <Badge label="Not sent" tone="danger" />}
-          {isReassigned && <Badge label="Reassigned" />}
+          {(submission || isOrphaned) && <Badge label="Not sent" tone="danger" />}
           {rollCall.is_late && <Badge label="Late" tone="caution" />}
         </>
       }

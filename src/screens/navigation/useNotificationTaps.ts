@@ -1,8 +1,9 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { PushPayload } from '../../../domain/push/pushGateway';
 import { listenToNotificationTaps } from '../../device/push/notificationTaps';
-import { useAppDispatch } from '../../store/hooks';
+import { showPushedAlarms } from '../../store/alerts/showPushedAlarms';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { reconnect } from '../../store/slices/connectionSlice';
 import type { EventSegment, ScreenProps } from './routes';
 
@@ -16,14 +17,16 @@ const SEGMENTS: Partial<Record<PushPayload['kind'], EventSegment>> = {
 export function useNotificationTaps(): void {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<ScreenProps<'Home'>['navigation']>();
-  const isCountdownOpen = useNavigationState(({ routes }) => routes.at(-1)?.name === 'Countdown');
+  const isCountdownRunning = useAppSelector((state) => state.start.activity === 'starting');
 
   useEffect(() => {
-    if (isCountdownOpen) return;
-    return listenToNotificationTaps(({ kind, eventId }) => {
+    if (isCountdownRunning) return;
+    return listenToNotificationTaps((payload) => {
+      const { kind, eventId } = payload;
+      dispatch(showPushedAlarms([payload]));
       dispatch(reconnect());
       if (kind === 'roll_call') navigation.popTo('Home', { screen: 'RollCalls' });
       else if (eventId) navigation.navigate('EventDetail', { eventId, segment: SEGMENTS[kind] });
     });
-  }, [dispatch, isCountdownOpen, navigation]);
+  }, [dispatch, isCountdownRunning, navigation]);
 }

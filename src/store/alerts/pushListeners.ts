@@ -1,7 +1,9 @@
 import { noop, retry } from 'es-toolkit';
 import type { Account } from '../../../domain/accounts/account';
 import { soundAlert } from '../slices/alertsSlice';
+import { reconnect } from '../slices/connectionSlice';
 import type { Listener, RootState } from '../types';
+import { showPushedAlarms } from './showPushedAlarms';
 
 const REGISTRATION_RETRY = { retries: 5, delay: (attempt: number) => 2_000 * 2 ** attempt };
 
@@ -10,7 +12,11 @@ export function createPushListeners(account: Account, { connection }: RootState)
     {
       key: 'push',
       start: (dispatch, _getState, { push }) =>
-        push.onReceive((payload) => dispatch(soundAlert(payload))),
+        push.onReceive((payload) => {
+          // An alarm that the listeners have not delivered suggests that their connection is dead.
+          if (dispatch(showPushedAlarms([payload]))) dispatch(reconnect());
+          dispatch(soundAlert(payload));
+        }),
     },
     {
       // Restarts on each reconnection, which refreshes the Device row.

@@ -32,6 +32,10 @@ export function filterItems<Kind extends OutboxItem['kind']>(
   );
 }
 
+export function isCallForHelp(item: OutboxItem): item is OutboxItemOf<'status'> {
+  return item.kind === 'status' && item.fields.status === 'need_help';
+}
+
 /** Only the newest status of an event, and the newest submission of a roll call, is kept. */
 export function isReplacedBy(earlier: OutboxItem, later: OutboxItem): boolean {
   if (earlier.kind === 'status' && later.kind === 'status') {

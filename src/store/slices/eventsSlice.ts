@@ -26,8 +26,13 @@ export const activeEventsSlice = createSlice({
     eventsReceived(state, { payload }: PayloadAction<SafetyEvent[]>) {
       state.events = sortEventsByPriority(payload);
     },
+    provisionalEventAdded(state, { payload }: PayloadAction<SafetyEvent>) {
+      state.events = sortEventsByPriority([...state.events, payload]);
+    },
   },
 });
+
+export const { provisionalEventAdded } = activeEventsSlice.actions;
 
 export const recentEventsCache = createListCache('recentEvents', listenToRecentEvents);
 

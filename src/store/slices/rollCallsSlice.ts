@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { orderBy, uniqBy } from 'es-toolkit';
+import { orderBy, partition, uniqBy } from 'es-toolkit';
 import type { Account } from '../../../domain/accounts/account';
 import type { RollCall } from '../../../domain/rollCalls/rollCall';
 import { listenToAssignedRollCalls } from '../../api/rollCalls';
@@ -15,12 +15,13 @@ export function selectAssignedRollCalls(state: RootState): RollCall[] | undefine
   return state.assignedRollCalls.lists.all?.rows;
 }
 
-/** Those assigned to the account, and those reassigned while its marks were still on the phone. */
+/** Those assigned to the account, and those that still have unsent marks on this device. */
 export const selectOwnRollCalls = createSelector(
   [selectAssignedRollCalls, (state: RootState) => state.rollCallDrafts.byId],
   (assigned = [], drafts) => {
+    const [open, submitted] = partition(assigned, ({ state }) => state === 'open');
     const drafted = Object.values(drafts).map((draft) => draft.rollCall);
-    const rollCalls = uniqBy([...assigned, ...drafted], ({ id }) => id);
+    const rollCalls = uniqBy([...open, ...drafted, ...submitted], ({ id }) => id);
     return orderBy(rollCalls, ['assigned_at', 'class_name'], ['desc', 'asc']);
   },
 );
@@ -29,8 +30,11 @@ export const selectOpenRollCalls = createSelector([selectOwnRollCalls], (rollCal
   rollCalls.filter((rollCall) => rollCall.state === 'open'),
 );
 
-export function selectIsReassigned(state: RootState, rollCallId: string): boolean {
-  return selectAssignedRollCalls(state)?.every(({ id }) => id !== rollCallId) ?? false;
+/** True when this device's draft is of a roll call that was reassigned or submitted elsewhere. */
+export function selectIsDraftOrphaned(state: RootState, rollCallId: string): boolean {
+  const assigned = selectAssignedRollCalls(state);
+  if (!assigned || !state.rollCallDrafts.byId[rollCallId]) return false;
+  return assigned.find(({ id }) => id === rollCallId)?.state !== 'open';
 }
 
 export function createAssignedRollCallListeners({

@@ -36,6 +36,7 @@ export const phone = {
       isSoundAllowed: true,
       channels: new Map(),
       lastResponse: null,
+      trayPayloads: [],
     });
   },
   changeToken() {
@@ -57,6 +58,8 @@ export const addPushTokenListener = createListenerFunction('token');
 export const addNotificationReceivedListener = createListenerFunction('received');
 export const addNotificationResponseReceivedListener = createListenerFunction('response');
 export const getLastNotificationResponse = () => phone.lastResponse;
+export const getPresentedNotificationsAsync = async () =>
+  phone.trayPayloads.map(createNotification);
 export const clearLastNotificationResponse = () => (phone.lastResponse = null);
 export const setNotificationHandler = (handler) => (phone.handler = handler);
 

@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { eventsCallable } from '../../../domain/events/eventCallables';
+import { receiptsCollection } from '../../../domain/push/delivery';
 import { LEASE_MS } from '../../../functions/src/notifications/pendingNotification';
 import {
   resumeNotification,
@@ -69,4 +70,36 @@ test('an unsent alarm is dropped once its event has ended', async () => {
   await watchNotification(server.services, notificationId);
 
   expect(server.getPushes(colleague)).toMatchObject([{ kind: 'end' }]);
+});
+
+test('a late attempt does not sound for someone who has seen the alarm', async () => {
+  const { server, district, colleague, principal, event_id, notificationId } =
+    await startWithFaultySend();
+  const receipt = {
+    ...colleague,
+    event_id,
+    account_id: colleague.id,
+    seen_at: server.services.getTime(),
+  };
+  await district.addDocuments(receiptsCollection, [receipt]);
+  server.advanceTime(LEASE_MS);
+
+  await watchNotification(server.services, notificationId);
+
+  expect([colleague, principal].map((account) => server.getPushes(account).length)).toEqual([0, 1]);
+});
+
+test('an Assistance goes to everyone when the team’s only token is dead', async () => {
+  const server = await createTestServer();
+  const { district, school, teacher, colleague } = await createTestSchool(server.db);
+  const [device] = await district.addDevices([
+    await district.addAccount(school, { is_responder: true }),
+  ]);
+  vi.spyOn(server.services.push, 'send').mockResolvedValueOnce([
+    { device, status: 'unregistered' },
+  ]);
+
+  await completeStart(server, teacher, { type: 'assistance' });
+
+  expect(server.getPushes(colleague)).toMatchObject([{ sound: 'alarm_assistance' }]);
 });

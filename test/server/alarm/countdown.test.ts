@@ -97,3 +97,28 @@ test.each([
     expect(server.getPushes(principal)).toHaveLength(expectedAlarmCount);
   },
 );
+
+test('alerting again after three hours replaces the forgotten event', async () => {
+  const { teacher, colleague, principal } = await createTestSchool(db);
+  const forgotten = await completeStart(server, teacher);
+  server.advanceTime(3 * 3_600_000);
+
+  const { event_id } = await completeStart(server, colleague, { is_realert: true });
+
+  expect(await db.get(eventsCollection, forgotten.event_id)).toMatchObject({
+    state: 'ended',
+    outcome: 'replaced',
+  });
+  expect(await completeStart(server, teacher)).toEqual({ status: 'already_active', event_id });
+  expect(server.getPushes(principal)).toMatchObject([{ kind: 'start' }, { kind: 'start' }]);
+});
+
+test('a change to a type that is already active still links the two events', async () => {
+  const { district, teacher, principal } = await createTestSchool(db);
+  const secure = await district.addEvent(teacher, { type: 'secure' });
+  const lockdown = await district.addEvent(teacher);
+
+  await completeStart(server, principal, { changed_from_id: secure.id });
+
+  expect((await db.get(eventsCollection, lockdown.id)).changed_from_ids).toEqual([secure.id]);
+});

@@ -108,6 +108,11 @@ describe('what it says', () => {
     expect(getPayload('nurse', 'start', assistance, [lockdown]).body).not.toContain('Room 12');
   });
 
+  test('a typed reason is left out', () => {
+    const details = { ...assistance.details, reason: 'Ava fainted' };
+    expect(getPayload('nurse', 'start', { ...assistance, details }).body).not.toContain('Ava');
+  });
+
   test('an ending names what is still active', () => {
     expect(getPayload('teacher', 'end', { type: 'secure' }, [lockdown]).body).toBe(
       'Still active: Lockdown.',

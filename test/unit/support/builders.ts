@@ -14,5 +14,10 @@ export function buildEvent(overrides = {}) {
     procedure_text: '',
     changed_from_ids: [],
   };
-  return { ...createCountdownEvent(request, origin), state: 'active', ...overrides };
+  return {
+    ...createCountdownEvent(request, origin),
+    state: 'active',
+    last_alarm_at: 0,
+    ...overrides,
+  };
 }

@@ -23,8 +23,8 @@ import { selectActionSettings } from '../../../store/slices/schoolsSlice';
 import { startAction } from '../../../store/start/startActions';
 import type { ScreenProps } from '../../navigation/routes';
 import { ActionHeadline } from '../ActionHeadline';
+import { LockdownWarning } from '../LockdownWarning';
 import { NoConnectionCallout } from '../NoConnectionCallout';
-import { LockdownWarning } from './LockdownWarning';
 
 export function ConfirmActionScreen({
   route,

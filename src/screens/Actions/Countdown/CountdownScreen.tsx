@@ -6,16 +6,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COUNTDOWN_MS } from '../../../../domain/events/countdown';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
+import { EventBanner } from '../../../components/layout/EventBanner';
 import { ScreenFooter, ScreenScroll } from '../../../components/layout/Screen';
 import { useScreenAwake } from '../../../device/useScreenAwake';
 import { useDeviceTime } from '../../../hooks/useClock';
 import { useTheme } from '../../../hooks/useTheme';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectActiveRealEvent } from '../../../store/slices/eventsSlice';
 import { runStart } from '../../../store/start/runStart';
 import { cancelStart, startAction } from '../../../store/start/startActions';
 import { getStartPhase } from '../../../store/start/startPhase';
 import type { ScreenProps } from '../../navigation/routes';
 import { ActionHeadline } from '../ActionHeadline';
+import { LockdownWarning } from '../LockdownWarning';
 import { NoConnectionCallout } from '../NoConnectionCallout';
 import { CountdownDial } from './CountdownDial';
 import { PhaseMessage } from './PhaseMessage';
@@ -31,6 +34,9 @@ export function CountdownScreen({ navigation }: ScreenProps<'Countdown'>): React
   const now = useDeviceTime(100);
   const { pending, activity, hasLastRequestFailed } = useAppSelector((state) => state.start);
   const hasNetwork = useAppSelector((state) => state.connection.hasNetwork);
+  const lockdown = useAppSelector(
+    (state) => pending && selectActiveRealEvent(state, pending.request.school_id, 'lockdown'),
+  );
   useScreenAwake();
   useLeaveWhenSettled(navigation);
   if (!pending) return null;
@@ -38,13 +44,18 @@ export function CountdownScreen({ navigation }: ScreenProps<'Countdown'>): React
   const { request, tappedAt } = pending;
   const isLinkDown = !hasNetwork || hasLastRequestFailed;
   const phase = getStartPhase(pending, activity, isLinkDown, now);
+  const canResend = phase === 'interrupted' || phase === 'expired';
   const secondsLeft = Math.ceil(clamp(tappedAt + COUNTDOWN_MS - now, 0, COUNTDOWN_MS) / 1000);
 
   return (
     <View style={[styles.screen, { backgroundColor: theme.page, paddingTop: insets.top }]}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       <ScreenScroll>
+        {activity === 'stopped' && <EventBanner />}
         <ActionHeadline event={request} />
+        {canResend && lockdown && !request.is_drill && request.type !== 'lockdown' && (
+          <LockdownWarning lockdown={lockdown} details={request.details} />
+        )}
         <View style={styles.status}>
           {(phase === 'counting' || phase === 'sending') && (
             <CountdownDial secondsLeft={secondsLeft} color={theme.actionFills[request.type]} />
@@ -55,7 +66,7 @@ export function CountdownScreen({ navigation }: ScreenProps<'Countdown'>): React
         </View>
       </ScreenScroll>
       <ScreenFooter>
-        {(phase === 'interrupted' || phase === 'expired') && (
+        {canResend && (
           <Button
             label={phase === 'expired' ? 'Start again' : 'Send now'}
             variant="danger"

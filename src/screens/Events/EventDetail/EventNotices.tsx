@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { formatEventTitle, type SafetyEvent } from '../../../../domain/events/event';
 import { getReminderKey } from '../../../../domain/notifications/reminder';
 import { describeEnding } from '../../../../domain/notifications/wording';
@@ -21,8 +21,21 @@ export function EventNotices({ event, arrival }: Props): ReactNode {
   const activeEvents = useAppSelector(selectActiveEvents);
   const now = useServerTime(30_000);
   const isAdmin = account.role !== 'staff';
-  const { duplicateStart, wasCancelTooLate } = arrival;
+  // Kept from the first arrival, because a tap on a notification replaces the route's parameters.
+  const [{ duplicateStart, wasCancelTooLate }] = useState(arrival);
+  const [hasUnsentCall, setHasUnsentCall] = useState(
+    event.type === 'assistance' && Boolean(duplicateStart),
+  );
 
+  if (event.state === 'ended' && hasUnsentCall) {
+    return (
+      <Callout
+        tone="danger"
+        title="Your own call was not sent"
+        message="The other Assistance has ended. Go back and start Assistance again."
+      />
+    );
+  }
   if (event.state === 'ended') {
     const title = `This ${formatEventTitle(event)} has ended`;
     return <Callout tone="link" title={title} message={describeEnding(event, activeEvents)} />;
@@ -35,8 +48,12 @@ export function EventNotices({ event, arrival }: Props): ReactNode {
     <>
       {duplicateStart && (
         <AlreadyActiveCallout event={event}>
-          {event.type === 'assistance' && (
-            <SendOwnCallButton event={event} details={duplicateStart} />
+          {hasUnsentCall && (
+            <SendOwnCallButton
+              event={event}
+              details={duplicateStart}
+              onQueue={() => setHasUnsentCall(false)}
+            />
           )}
         </AlreadyActiveCallout>
       )}

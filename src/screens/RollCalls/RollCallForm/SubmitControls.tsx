@@ -18,7 +18,7 @@ import {
   queueSubmission,
   selectQueuedSubmission,
 } from '../../../store/slices/rollCallDraftsSlice';
-import { selectIsReassigned } from '../../../store/slices/rollCallsSlice';
+import { selectIsDraftOrphaned } from '../../../store/slices/rollCallsSlice';
 
 const PRESENT = { mark: 'present', with_whom: null } as const;
 
@@ -31,7 +31,7 @@ export function SubmitControls({
 }): ReactNode {
   const dispatch = useAppDispatch();
   const submission = useAppSelector((state) => selectQueuedSubmission(state, rollCall));
-  const isReassigned = useAppSelector((state) => selectIsReassigned(state, rollCall.id));
+  const isOrphaned = useAppSelector((state) => selectIsDraftOrphaned(state, rollCall.id));
   const [hasTriedToSubmit, setHasTriedToSubmit] = useState(false);
   const [isCounting, setIsCounting] = useState(false);
   const unmarked = listUnmarked(rollCall.roster, marks);
@@ -50,11 +50,14 @@ export function SubmitControls({
     if (problem === null) void dispatch(queueSubmission(rollCall));
   }
 
-  if (submission && (submission.refusal === null || isReassigned))
+  if (submission && (submission.refusal === null || isOrphaned))
     return <DeliveryState item={submission} />;
-  if (isReassigned) {
+  if (isOrphaned) {
     return (
-      <Callout tone="caution" title="This roll call was reassigned. Your marks can still help.">
+      <Callout
+        tone="caution"
+        title="This roll call was reassigned or submitted elsewhere. Your marks can still help."
+      >
         <ButtonRow>
           <Button
             label="Discard marks"

@@ -1,12 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { uniq } from 'es-toolkit';
 import { useState } from 'react';
+import { getSchoolScope } from '../../../../domain/accounts/permissions';
 import type { SafetyEvent } from '../../../../domain/events/event';
 import { formatPeriod } from '../../../../domain/rollCalls/rollCall';
 import type { ClassGroup } from '../../../../domain/schools/roster';
 import { sortByName } from '../../../../domain/text';
 import type { StaffMember } from '../../../api/accounts';
-import { fetchActiveClasses } from '../../../api/rollCalls';
+import { fetchSchoolClasses } from '../../../api/district';
 import { useServices } from '../../../hooks/useServices';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSchoolStaff } from '../../../store/slices/accountabilitySlice';
@@ -36,15 +37,17 @@ interface ClassAssignments {
   editClass: (classId: string, edit: ClassEdit) => void;
 }
 
-function getPeriodLabel({ period }: ClassGroup): string {
-  return period === null ? 'No period' : formatPeriod(period);
+/** A class that meets in several periods lists them with commas. */
+function listPeriodLabels({ period }: ClassGroup): string[] {
+  return period?.split(',').map((name) => formatPeriod(name.trim())) ?? ['No period'];
 }
 
 export function useClassAssignments(event: SafetyEvent): ClassAssignments {
   const { backend } = useServices();
   const classesQuery = useQuery({
     queryKey: ['activeClasses', event.school_id],
-    queryFn: async () => sortByName(await fetchActiveClasses(backend, event), ({ name }) => name),
+    queryFn: async () =>
+      (await fetchSchoolClasses(backend, getSchoolScope(event))).filter(({ active }) => active),
   });
   const staff = useAppSelector((state) => selectSchoolStaff(state, event));
   const rollCalls = useAppSelector((state) => selectEventRollCalls(state, event)) ?? [];
@@ -52,7 +55,7 @@ export function useClassAssignments(event: SafetyEvent): ClassAssignments {
   const [edits, setEdits] = useState<Record<string, ClassEdit>>({});
 
   const periodLabels = sortByName(
-    uniq(classesQuery.data?.map(getPeriodLabel) ?? []),
+    uniq(classesQuery.data?.flatMap(listPeriodLabels) ?? []),
     (label) => label,
   );
   const periods = periodLabels.length > 1 ? periodLabels : [];
@@ -65,7 +68,9 @@ export function useClassAssignments(event: SafetyEvent): ClassAssignments {
   }
 
   const classGroups = classesQuery.data
-    ?.filter((classGroup) => periods.length === 0 || getPeriodLabel(classGroup) === period)
+    ?.filter(
+      (classGroup) => periods.length === 0 || listPeriodLabels(classGroup).includes(period ?? ''),
+    )
     .filter((classGroup) => !startedIds.has(classGroup.id));
   return {
     classesQuery,

@@ -5,8 +5,8 @@ import {
   RESPONSE_LABELS,
   type AccountabilityRow,
 } from '../../../../../domain/status/accountability';
+import { formatStatusTime } from '../../../../../domain/status/staffStatus';
 import { joinDetails } from '../../../../../domain/text';
-import { formatTime } from '../../../../../domain/time';
 import { AppText } from '../../../../components/AppText';
 import { Badge } from '../../../../components/Badge';
 import { RecordRow } from '../../../../components/RecordRow';
@@ -32,7 +32,7 @@ export function StaffRow({ event, row }: Props): ReactNode {
   );
   const tone = RESPONSE_TONES[row.state];
   const caption = status
-    ? joinDetails(status.location, formatTime(status.updated_at, timezone))
+    ? joinDetails(status.location, formatStatusTime(status, event, timezone))
     : describeReach(accountId, receipt, delivery, timezone);
   return (
     <RecordRow

@@ -29,14 +29,24 @@ function AnswerButtons({ call, isTaker }: { call: HelpCall; isTaker: boolean }):
           onPress={() => taking.mutate(request)}
         />
       )}
-      {isTaker && (
+      {call.taken_by !== null && (
         <ButtonRow>
-          <Button
-            label="I can’t go"
-            variant="outline"
-            isLoading={releasing.isPending}
-            onPress={() => releasing.mutate(request)}
-          />
+          {!isTaker && (
+            <Button
+              label="Take over"
+              variant="outline"
+              isLoading={taking.isPending}
+              onPress={() => taking.mutate({ ...request, replaces_id: call.taken_by })}
+            />
+          )}
+          {isTaker && (
+            <Button
+              label="I can’t go"
+              variant="outline"
+              isLoading={releasing.isPending}
+              onPress={() => releasing.mutate(request)}
+            />
+          )}
           <Button
             label="Help given"
             variant="outline"
@@ -45,7 +55,7 @@ function AnswerButtons({ call, isTaker }: { call: HelpCall; isTaker: boolean }):
           />
         </ButtonRow>
       )}
-      <ErrorCallout error={isTaker ? (releasing.error ?? closing.error) : taking.error} />
+      <ErrorCallout error={closing.error ?? (isTaker ? releasing.error : taking.error)} />
     </>
   );
 }

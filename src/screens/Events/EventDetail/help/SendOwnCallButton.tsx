@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { SafetyEvent } from '../../../../../domain/events/event';
 import { formatEventDetails, type EventDetails } from '../../../../../domain/events/eventDetails';
 import { getCallDetails } from '../../../../../domain/help/helpCall';
@@ -11,15 +11,14 @@ interface Props {
   event: SafetyEvent;
   /** What the person chose for their own Assistance, which found one already active. */
   details: EventDetails;
+  onQueue: () => void;
 }
 
-export function SendOwnCallButton({ event, details }: Props): ReactNode {
+export function SendOwnCallButton({ event, details, onQueue }: Props): ReactNode {
   const dispatch = useAppDispatch();
-  const [isQueued, setIsQueued] = useState(false);
-  if (isQueued) return null;
 
   function queueCall(): void {
-    setIsQueued(true);
+    onQueue();
     void dispatch(
       chooseStatus(event, {
         status: 'need_help',

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SafetyEvent } from '../../../../../domain/events/event';
 import { RESPONSE_LABELS } from '../../../../../domain/status/accountability';
-import { formatTime } from '../../../../../domain/time';
+import { formatStatusTime } from '../../../../../domain/status/staffStatus';
 import { AppText } from '../../../../components/AppText';
 import { Card } from '../../../../components/Card';
 import { DeliveryState } from '../../../../components/outbox/DeliveryState';
@@ -32,7 +32,7 @@ export function OwnStatus({ event }: { event: SafetyEvent }): ReactNode {
         </AppText>
         {stored && !queued && (
           <AppText variant="label" tone="secondary">
-            Sent {formatTime(stored.updated_at, timezone)}
+            Sent {formatStatusTime(stored, event, timezone)}
           </AppText>
         )}
       </View>

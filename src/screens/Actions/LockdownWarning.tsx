@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { SafetyEvent } from '../../../../domain/events/event';
-import type { EventDetails } from '../../../../domain/events/eventDetails';
-import { getCallDetails } from '../../../../domain/help/helpCall';
-import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { useAppDispatch } from '../../../store/hooks';
-import { chooseStatus } from '../../../store/slices/statusSlice';
+import type { SafetyEvent } from '../../../domain/events/event';
+import type { EventDetails } from '../../../domain/events/eventDetails';
+import { getCallDetails } from '../../../domain/help/helpCall';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { useAppDispatch } from '../../store/hooks';
+import { chooseStatus } from '../../store/slices/statusSlice';
 
 interface Props {
   lockdown: SafetyEvent;
