@@ -15,7 +15,7 @@ export const TEXT_LIMITS = {
   withWhom: 80,
   location: 40,
   eventDetail: 40,
-  period: 40,
+  period: 200,
   grade: 20,
 } as const;
 

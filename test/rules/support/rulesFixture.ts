@@ -32,7 +32,7 @@ const environment = await initializeTestEnvironment({
 });
 afterAll(() => environment.cleanup());
 
-export const { db } = createDevServices(ports);
+const { db } = createDevServices(ports);
 export const fixture = await createAccessFixture(db);
 export const scope = { district_id: fixture.district.id, school_id: fixture.school.id };
 
