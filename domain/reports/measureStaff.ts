@@ -1,4 +1,5 @@
 import type { Account } from '../accounts/account';
+import type { HelpCall } from '../help/helpCall';
 import type { EventDelivery, Receipt } from '../push/delivery';
 import { buildAccountabilityRows } from '../status/accountability';
 import type { StaffStatus } from '../status/staffStatus';
@@ -8,14 +9,29 @@ import { buildProgress, findCompletionTime } from './progress';
 interface StaffRecords {
   enabledStaff: readonly Account[];
   statuses: readonly StaffStatus[];
+  helpCalls: readonly HelpCall[];
   receipts: readonly Receipt[];
   delivery: EventDelivery | undefined;
 }
 
-export function measureStaff(
+/** The school's staff who are not alerted, because `event` goes only to the response team. */
+function findUnalertedIds(
   event: EndedEvent,
-  { enabledStaff, statuses, receipts, delivery }: StaffRecords,
-): StaffResults {
+  { enabledStaff, helpCalls }: StaffRecords,
+): Set<string> {
+  if (event.audience === 'school') return new Set();
+  const callerIds = new Set([event.started_by, ...helpCalls.map((call) => call.caller_id)]);
+  const unalertedStaff = enabledStaff.filter(
+    ({ id, role, is_responder }) => role === 'staff' && !is_responder && !callerIds.has(id),
+  );
+  return new Set(unalertedStaff.map(({ id }) => id));
+}
+
+export function measureStaff(event: EndedEvent, records: StaffRecords): StaffResults {
+  const { receipts, delivery } = records;
+  const unalertedIds = findUnalertedIds(event, records);
+  const enabledStaff = records.enabledStaff.filter(({ id }) => !unalertedIds.has(id));
+  const statuses = records.statuses.filter(({ account_id }) => !unalertedIds.has(account_id));
   const rows = buildAccountabilityRows(enabledStaff, statuses);
   const seenIds = new Set([
     event.started_by,

@@ -2,7 +2,10 @@ import { EMPTY_DETAILS } from '../events/eventDetails';
 import { normalizeForSearch } from '../text';
 import type { DrillLog } from './drillLog';
 import { listKnownReasons, type DrillKind, type DrillTarget } from './drillTargets';
-import { EMPTY_REVIEW, type ReportView } from './eventReport';
+import { EMPTY_REVIEW, type EventReport, type ReportView } from './eventReport';
+
+/** Matches no account, so it is shown as "A staff member". */
+const REDACTED_ID = '';
 
 /** Anyone can type a reason, and may name a student in it, so only listed ones are exported. */
 function redactReason({ type, reason }: DrillKind, targets: readonly DrillTarget[]): string | null {
@@ -12,6 +15,18 @@ function redactReason({ type, reason }: DrillKind, targets: readonly DrillTarget
   return listKnownReasons(type, targets).find(isMatch) ?? 'Other';
 }
 
+/** Starting an Assistance, or alerting again, is a call for help. A caller may also end it. */
+function redactCallers({ report, help_calls }: ReportView): EventReport {
+  if (report.type !== 'assistance') return report;
+  const callerIds = [report.started_by, ...help_calls.map((call) => call.caller_id)];
+  return {
+    ...report,
+    started_by: REDACTED_ID,
+    last_alarm_by: REDACTED_ID,
+    ended_by: callerIds.includes(report.ended_by) ? REDACTED_ID : report.ended_by,
+  };
+}
+
 /** Removes what must not be posted: typed details, who called for help and, by default, notes. */
 export function redactReport(view: ReportView, includesNotes: boolean): ReportView {
   const { type, review } = view.report;
@@ -19,7 +34,7 @@ export function redactReport(view: ReportView, includesNotes: boolean): ReportVi
   return {
     ...view,
     report: {
-      ...view.report,
+      ...redactCallers(view),
       details: EMPTY_DETAILS,
       review: { ...(includesNotes ? review : EMPTY_REVIEW), reason },
     },

@@ -2,6 +2,7 @@ import type { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { accountsCollection } from '../../../domain/accounts/account';
 import { defineCollection } from '../../../domain/collection';
+import { helpCallsCollection } from '../../../domain/help/helpCall';
 import { messagesCollection } from '../../../domain/messages/message';
 import { eventDeliveriesCollection, receiptsCollection } from '../../../domain/push/delivery';
 import {
@@ -48,6 +49,7 @@ export function captureBaseline(
         school,
         enabledStaff,
         statuses,
+        helpCalls,
         receipts,
         delivery,
         openRollCalls,
@@ -57,6 +59,7 @@ export function captureBaseline(
         reader.get(schoolsCollection, school_id),
         reader.find(accountsCollection, { school_id, enabled: true }),
         reader.find(staffStatusCollection, { event_id }),
+        reader.find(helpCallsCollection, { event_id }),
         reader.find(receiptsCollection, { event_id }),
         reader.get(eventDeliveriesCollection, event_id),
         reader.find(rollCallsCollection, { event_id, state: 'open' }),
@@ -71,7 +74,7 @@ export function captureBaseline(
           openRollCalls.map(({ id, roster }) => [id, roster.length]),
         ),
         report_fields: {
-          ...measureStaff(event, { enabledStaff, statuses, receipts, delivery }),
+          ...measureStaff(event, { enabledStaff, statuses, helpCalls, receipts, delivery }),
           school_name: school.name,
           timezone: school.timezone,
           message_count: messages.data().count,

@@ -24,6 +24,26 @@ describe('staff', () => {
     expect(staff).toMatchObject({ total_count: 5, reached_count: 4, seen_count: 3 });
   });
 
+  test('an event sent to the team counts only responders, administrators and callers', () => {
+    const { staff } = measureStaff(
+      { ...event, audience: 'team' },
+      {
+        enabledStaff: [
+          { id: 'starter', role: 'staff' },
+          { id: 'caller', role: 'staff' },
+          { id: 'nurse', role: 'staff', is_responder: true },
+          { id: 'principal', role: 'school_admin' },
+          { id: 'teacher', role: 'staff' },
+        ],
+        helpCalls: [{ caller_id: 'caller' }],
+        statuses: [buildStatus('nurse', 10), buildStatus('teacher', 10)],
+        receipts: [],
+      },
+    );
+
+    expect(staff).toMatchObject({ total_count: 4, responded_count: 1 });
+  });
+
   test('a visitor’s response does not stand in for a missing one', () => {
     const statuses = ['starter', 'a', 'b', 'c', 'visitor'].map((id) => buildStatus(id, 10));
 
