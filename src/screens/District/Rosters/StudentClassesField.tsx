@@ -1,4 +1,4 @@
-import { union, without } from 'es-toolkit';
+import { without } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatClassDetails } from '../../../../domain/rollCalls/rollCall';
@@ -8,6 +8,7 @@ import { PickerField } from '../../../components/form/PickerField';
 import { ErrorState, LoadingState } from '../../../components/ListStates';
 import { PickerSheet } from '../../../components/PickerSheet';
 import { useSchoolClasses } from '../districtQueries';
+import { changeHomeClass } from './changeHomeClass';
 
 const NO_CLASS_OPTION = {
   id: '',
@@ -47,7 +48,7 @@ export function StudentClassesField({ schoolId, classIds, onChange, error }: Pro
         icon="easel"
         options={[NO_CLASS_OPTION, ...options]}
         valueText={getClassName(homeClassId)}
-        onSelect={(id) => onChange(id === NO_CLASS_OPTION.id ? [] : union([id], otherClassIds))}
+        onSelect={(id) => onChange(id === NO_CLASS_OPTION.id ? [] : changeHomeClass(classIds, id))}
         error={error}
       />
       {homeClassId !== undefined && (
