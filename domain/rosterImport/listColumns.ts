@@ -12,6 +12,7 @@ const listFieldSchema = z.enum([
   'school',
   'grade',
   'className',
+  'period',
   'teacherEmail',
   'room',
   'role',
@@ -28,6 +29,7 @@ export const LIST_FIELD_LABELS: Record<ListField, string> = {
   school: 'School',
   grade: 'Grade',
   className: 'Class',
+  period: 'Period',
   teacherEmail: 'Teacher email',
   room: 'Room',
   role: 'Role',
@@ -43,6 +45,7 @@ export const LIST_FIELDS: Record<ListKind, ListField[]> = {
     'school',
     'grade',
     'className',
+    'period',
     'teacherEmail',
     'role',
     'status',
@@ -66,7 +69,16 @@ export interface ListLayout {
 }
 
 const TEMPLATE_FIELDS: Record<ListKind, ListField[]> = {
-  students: ['id', 'firstName', 'lastName', 'school', 'grade', 'className', 'teacherEmail'],
+  students: [
+    'id',
+    'firstName',
+    'lastName',
+    'school',
+    'grade',
+    'className',
+    'period',
+    'teacherEmail',
+  ],
   staff: ['firstName', 'lastName', 'email', 'school', 'room'],
 };
 

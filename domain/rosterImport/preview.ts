@@ -81,9 +81,9 @@ export function countChanges(schools: SchoolPreview[], type: ChangeType): number
   return sumBy(schools, ({ counts }) => sumBy(RECORD_KINDS, (kind) => counts[kind][type]));
 }
 
-export function getLeaverIds(schools: SchoolPreview[]): string[] {
+export function getLeaverIds(schools: SchoolPreview[], kinds: readonly RecordKind[]): string[] {
   return schools
     .flatMap((school) => school.changes)
-    .filter((change) => change.type === 'leaving')
+    .filter((change) => change.type === 'leaving' && kinds.includes(change.kind))
     .map((change) => change.id);
 }

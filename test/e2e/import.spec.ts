@@ -9,6 +9,7 @@ import { zipFiles } from '../support/rosters/uploads';
 import {
   chooseFiles,
   DESKTOP,
+  getSwitch,
   openDistrictRows,
   pickOption,
   pressRow,
@@ -84,12 +85,39 @@ test('a second file shows exactly its leaver, newcomer and move @import', async 
   ]);
   await victor.press('Close');
   await victor.press('Apply import');
-  await victor.select('Deactivate');
+  await getSwitch(victor, 'Deactivate 1 student').click();
   await victor.pressInDialog('Apply');
 
   await expect(victor.getText('Import complete')).toBeVisible();
   const students = await db.find(studentsCollection, { district_id: district.id });
   expect(students.filter(({ active }) => !active)).toMatchObject([{ first_name: 'Zoë' }]);
+});
+
+test('confirming student leavers leaves staff leavers enabled @import', async ({
+  openApp,
+  district,
+  director,
+}) => {
+  const source = createSourceDistrict(`${district.id}.example`);
+  const [school] = await Promise.all(
+    source.schools.map(({ name }) => district.addSchool({ name })),
+  );
+  const nurse = await district.addAccount(school, { source: 'import' });
+  const [student] = await district.addStudents(await district.addClass(school), [
+    { source_id: '900' },
+  ]);
+  const victor = await openApp(director);
+  await openDistrictRows(victor, 'Import');
+  await chooseFiles(victor, writeClever(source));
+
+  await victor.press('Apply import');
+  await getSwitch(victor, 'Deactivate 1 student').click();
+  await expect(getSwitch(victor, 'Deactivate 1 staff member')).not.toBeChecked();
+  await victor.pressInDialog('Apply');
+
+  await expect(victor.getText('Import complete')).toBeVisible();
+  expect((await db.get(studentsCollection, student.id)).active).toBe(false);
+  expect((await db.get(accountsCollection, nurse.id)).enabled).toBe(true);
 });
 
 test('a plain list is imported once its columns and school are chosen @import', async ({

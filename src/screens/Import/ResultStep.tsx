@@ -32,7 +32,7 @@ export function ResultStep({ result, onRestart }: Props): ReactNode {
             icon="warning"
             tone="caution"
             title="Not everything was imported"
-            message={`An event is active at ${skipped_school_names.join(', ')}. Import the same file again when it has ended.`}
+            message={`An event was active at ${skipped_school_names.join(', ')}. Import the same file again when it has ended.`}
           />
         )}
         <CounterRow

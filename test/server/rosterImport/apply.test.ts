@@ -1,4 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
+import { eventsCollection } from '../../../domain/events/event';
 import {
   importProgressCallable,
   rosterImportCallable,
@@ -153,6 +154,22 @@ test('a school with an active event is not changed, and the others are', async (
 
   expect(result.skipped_school_names).toEqual(['Juniper Hill Elementary']);
   expect(await listChanges()).toEqual(['changed Zoë Reyes', 'changed Amir Haddad']);
+});
+
+test('a skipped school stays skipped if its event ends during the import', async () => {
+  const { district, source, applyImport, findStored } = await createImportedFixture(server);
+  const event = await district.addEvent(await findStored('Imani'));
+  const student = await findStored('Zoë');
+  source.classes.push({ ...source.classes[0], id: 'c4' }, { ...source.classes[2], id: 'c5' });
+  source.students[0].classIds = ['c4'];
+  interceptCommit('classGroups', () =>
+    server.db.createBatch().update(eventsCollection, event.id, { state: 'ended' }).commit(),
+  );
+
+  await applyImport();
+
+  expect((await server.db.get(eventsCollection, event.id)).state).toBe('ended');
+  expect(await findStored('Zoë')).toEqual(student);
 });
 
 test('a list with unknown column names asks for a mapping', async () => {

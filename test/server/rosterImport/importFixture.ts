@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DistrictBuilder } from '../../../dev/sample/districtBuilder';
 import { rosterImportCallable } from '../../../domain/rosterImport/importCallables';
-import { getLeaverIds } from '../../../domain/rosterImport/preview';
+import { getLeaverIds, RECORD_KINDS } from '../../../domain/rosterImport/preview';
 import { loadStoredDistrict } from '../../../functions/src/rosterImport/storedDistrict';
 import { writeOneRoster } from '../../support/rosters/formatWriters';
 import { createSourceDistrict, createTimezones } from '../../support/rosters/sourceDistrict';
@@ -39,7 +39,7 @@ export async function createImportFixture(server) {
     applyImport,
     async applyWithLeavers(options = {}) {
       const { schools } = await previewImport(options);
-      return applyImport({ ...options, confirmed_leaver_ids: getLeaverIds(schools) });
+      return applyImport({ ...options, confirmed_leaver_ids: getLeaverIds(schools, RECORD_KINDS) });
     },
     /** Each previewed change, as "added Ana Cruz". */
     async listChanges(options = {}) {

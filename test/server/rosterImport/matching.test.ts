@@ -33,6 +33,13 @@ describe('leavers', () => {
     expect(await db.get(devicesCollection, device.id)).toBeUndefined();
   });
 
+  test('an administrator who is not in the file is not a leaver', async () => {
+    const { source, findStored, listChanges } = await createImportedFixture(server);
+    await updateDocument(accountsCollection, await findStored('Imani'), { role: 'school_admin' });
+    source.staff.shift();
+    expect(await listChanges({ tables: writeStaffList(source) })).toEqual([]);
+  });
+
   test('one school’s staff list has no leavers among other schools, classes or students', async () => {
     const { source, listChanges } = await createImportedFixture(server);
     source.staff = source.staff.slice(0, 1);
@@ -54,7 +61,49 @@ describe('leavers', () => {
   });
 });
 
+test('a school’s name overrides the link of its source id, with a warning', async () => {
+  const { district, source, previewImport } = await createImportedFixture(server);
+  const school = await district.addSchool({ name: 'Oak Street' });
+  source.schools[1].name = school.name;
+
+  const { schools, warnings } = await previewImport();
+
+  expect(schools[1].id).toBe(school.id);
+  expect(warnings).toEqual([expect.stringContaining('last imported into Lakeshore Academy')]);
+});
+
+describe('a class’s teacher', () => {
+  test.each([
+    ['works at another school', { schoolId: '020' }],
+    ['has no email address', { email: '' }],
+  ])('is removed, with a warning, if the new one %s', async (_case, overrides) => {
+    const { source, previewImport, applyImport, findStored } = await createImportedFixture(server);
+    source.staff.push({ ...source.staff[0], id: 't4', email: 'new@juniper.example', ...overrides });
+    source.classes[0].teacherId = 't4';
+
+    const { warnings } = await previewImport();
+    await applyImport();
+
+    expect(warnings).toEqual([expect.stringContaining('no teacher: Grade 4 Otters')]);
+    expect((await findStored('Grade 4 Otters')).homeroom_staff_id).toBeNull();
+  });
+
+  test('is kept if the file names none', async () => {
+    const { source, listChanges } = await createImportedFixture(server);
+    const tables = writeOneRoster(source);
+    tables['enrollments.csv'] = tables['enrollments.csv'].filter(({ role }) => role === 'student');
+    expect(await listChanges({ tables })).toEqual([]);
+  });
+});
+
 describe('accounts', () => {
+  test('a disabled account that the file lists gives a warning', async () => {
+    const { source, previewImport, findStored } = await createImportedFixture(server);
+    await updateDocument(accountsCollection, await findStored('Imani'), { enabled: false });
+    const { warnings } = await previewImport({ tables: writeStaffList(source) });
+    expect(warnings).toEqual([expect.stringContaining('1 disabled account: Imani Walsh')]);
+  });
+
   test('a rename and a move reach the directory and the devices', async () => {
     const { district, source, applyImport, findStored, listChanges } =
       await createImportedFixture(server);

@@ -99,3 +99,24 @@ test('one address in Clever’s teachers and staff is one person at two schools'
   });
   expect(staff).toMatchObject([{ name: 'Imani Walsh', schoolSourceIds: ['010', '020'] }, {}, {}]);
 });
+
+test('a Clever staff file with only the district office leaves those rows out', async () => {
+  const staffRows = [
+    { School_id: 'DEFAULT_DISTRICT_OFFICE', Staff_id: 's1', Staff_email: 'it@juniper.example' },
+  ];
+  const { problems } = await readFiles({
+    ...writeClever(createSourceDistrict()),
+    'staff.csv': staffRows,
+  });
+  expect(problems).toMatchObject([{ file: 'staff.csv', line: 2 }]);
+});
+
+test.each([', ', ';'])(
+  'periods separated by “%s” are all kept, comma-separated',
+  async (separator) => {
+    const periods = ['Monday 3', 'Tuesday 4', 'Wednesday 3', 'Thursday 4', 'Friday 3'];
+    const district = createSourceDistrict();
+    district.classes[0].period = periods.join(separator);
+    expect((await readFiles(writeOneRoster(district))).classes[0].period).toBe(periods.join(','));
+  },
+);

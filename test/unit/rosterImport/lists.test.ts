@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
@@ -42,6 +43,7 @@ test.each([
   ['a title above the header', `Class list, spring, 2027, final\n\n${replaceDelimiter('\t')}`],
   ['labels above the header', `School:,Juniper,Teacher:,Walsh,Grade:,4,Room:,12\n${CLEAN_LIST}`],
   ['a totals row', `${CLEAN_LIST}Total,2,\n`],
+  ['a totals row with words', `${CLEAN_LIST}Total,2 students,\n`],
   ['a repeated header', `${CLEAN_LIST}Student ID,Name,Class\n`],
 ])('a list with %s gives the clean result', async (_variant, content) => {
   expect((await readList(content)).students).toMatchObject(EXPECTED_STUDENTS);
@@ -73,6 +75,27 @@ describe('a workbook', () => {
   test('keeps its ids as text', async () => {
     const { students } = await readWorkbook();
     expect(students.map(({ sourceId }) => sourceId)).toEqual(['088516', '123456789012']);
+  });
+
+  /** Reads a list whose one id is a numeric cell, stored in the sheet's XML as `storedNumber`. */
+  async function readStoredNumber(storedNumber) {
+    const entries = unzipSync(
+      await writeWorkbook([
+        ['ID', 'Name'],
+        [777, 'Ana Cruz'],
+      ]).toBuffer(),
+    );
+    const path = 'xl/worksheets/sheet1.xml';
+    entries[path] = strToU8(strFromU8(entries[path]).replace('>777<', `>${storedNumber}<`));
+    return readFiles({ 'list.xlsx': zipSync(entries) });
+  }
+
+  test('from Google Sheets has its integers read without a decimal point', async () => {
+    expect((await readStoredNumber('88516.0')).students).toMatchObject([{ sourceId: '88516' }]);
+  });
+
+  test('with a rounded numeric id is refused', async () => {
+    await expect(readStoredNumber('1.23456789012345E+17')).rejects.toThrow('ID column as text');
   });
 
   test('reports a row by its number in the sheet', async () => {
@@ -108,7 +131,7 @@ test.each([
 
 test.each([
   ['staff', 'Ana,Cruz,ana@juniper.example,Juniper Hill,12'],
-  ['students', '7,Ana,Cruz,Juniper Hill,4,Otters,imani@juniper.example'],
+  ['students', '7,Ana,Cruz,Juniper Hill,4,Otters,1,imani@juniper.example'],
 ])('every column of the %s template is recognized', async (kind, row) => {
   const { list } = await readList(createListTemplate(kind) + row);
   expect(list.mapping.kind).toBe(kind);
@@ -155,4 +178,76 @@ Cruz",Active
     { line: 8, reason: expect.stringContaining('same ID') },
     { line: 9, reason: expect.stringContaining('more cells') },
   ]);
+});
+
+const readStaffWithRole = (role) =>
+  readList(`Name,Email,Role\nImani,imani@juniper.example,Teacher\nAna,ana@juniper.example,${role}`);
+
+test.each(['Student Aide', 'STUDENT_WORKER', 'Parent Volunteer', 'Legal Guardian', 'Stepmother'])(
+  'the role %s is left out of a staff list',
+  async (role) => {
+    expect(await readStaffWithRole(role)).toMatchObject({
+      staff: [{ name: 'Imani' }],
+      problems: [{ subject: 'Ana' }],
+    });
+  },
+);
+
+test.each(['Dean of Students', 'Student Services', 'Student Teacher', 'Parent Liaison'])(
+  'the role %s is staff',
+  async (role) => {
+    expect((await readStaffWithRole(role)).staff).toHaveLength(2);
+  },
+);
+
+test.each([
+  ['Early Childhood staff.csv', 'staff'],
+  ['Student_Services_staff.csv', 'staff'],
+  ['Children of staff.csv', 'students'],
+])('the file %s is guessed to list %s', async (fileName, expectedKind) => {
+  const { list } = await readFiles({ [fileName]: 'Name,Email\nAna Cruz,ana@juniper.example' });
+  expect(list.mapping.kind).toBe(expectedKind);
+});
+
+describe('rows with one class name', () => {
+  const readSections = (first, second) =>
+    readList(`Name,Class,Period,Teacher email\nAna,Algebra,${first}\nBo,Algebra,${second}`);
+
+  test.each([
+    ['periods', '1,a@juniper.example', '4,a@juniper.example'],
+    ['teachers', '1,a@juniper.example', '1,b@juniper.example'],
+  ])('and different %s are separate classes', async (_field, first, second) => {
+    expect((await readSections(first, second)).classes).toHaveLength(2);
+  });
+
+  test('are one class if only some give its period and teacher', async () => {
+    expect((await readSections(',', '1,a@juniper.example')).classes).toMatchObject([
+      { period: '1', teachers: [{ email: 'a@juniper.example' }] },
+    ]);
+  });
+});
+
+test('a class named Total Fitness in the first column is no total', async () => {
+  expect((await readList('Class,Name\nTotal Fitness,Ana Cruz')).students).toHaveLength(1);
+});
+
+test('a name without an id in several classes gives a warning', async () => {
+  const { warnings } = await readList('Name,Class\nAna Cruz,Math\nBo Lind,Math\nAna Cruz,Art');
+  expect(warnings).toMatchObject([{ line: 4, subject: 'Ana Cruz' }]);
+});
+
+test('NULL is empty only in capitals', async () => {
+  const { students } = await readList('First name,Last name,Homeroom\nAna,Null,NULL');
+  expect(students).toMatchObject([{ lastName: 'Null', enrolments: [] }]);
+});
+
+test('1 and 0 under an Active header mean active and inactive', async () => {
+  const { students } = await readList('Name,Active\nAna,1\nBo,0');
+  expect(students).toMatchObject([{ firstName: 'Ana' }]);
+});
+
+test('the error for a rewritten id carries the layout, so that the mapping can be corrected', async () => {
+  await expect(readList('ID,Badge,Name\n6.11E+61,7,Ana')).rejects.toMatchObject({
+    layout: { headers: ['ID', 'Badge', 'Name'] },
+  });
 });

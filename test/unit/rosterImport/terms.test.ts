@@ -50,6 +50,23 @@ test('an enrolment that has ended is not taken, though its class still runs', as
   expect(await listEnrolledNames(tables, '2027-01-08')).toEqual(['Amir', 'Theo']);
 });
 
+test('an enrolment that has not begun is not taken while its term runs', async () => {
+  const tables = createTables();
+  tables['enrollments.csv'][0].beginDate = '2027-03-01';
+  expect(await listEnrolledNames(tables, '2027-01-08')).toEqual(['Amir', 'Theo']);
+});
+
+test.each([
+  ['with terms', createTables()],
+  ['without terms', writeOneRoster(createSourceDistrict())],
+])(
+  'the first enrolments of an export %s are taken before the year starts',
+  async (_case, tables) => {
+    for (const row of tables['enrollments.csv']) row.beginDate = '2026-08-17';
+    expect(await listEnrolledNames(tables, '2026-07-01')).toContain('Zoë');
+  },
+);
+
 test('next term’s enrolment in a class of both terms is not taken', async () => {
   const tables = createTables();
   tables['classes.csv'][0].termSourcedIds = 'fall,spring';

@@ -50,7 +50,9 @@ class BatchedWriter {
     const eventSchoolIds = await loadActiveEventSchoolIds(db, caller.district_id);
     const hasEvent = (schoolId: string): boolean => eventSchoolIds.has(schoolId);
     for (const id of records.flatMap(getSchoolIds).filter(hasEvent)) this.skippedSchoolIds.add(id);
-    return records.filter((record) => !getSchoolIds(record).some(hasEvent));
+    // A school stays skipped after its event ends, since later records refer to the skipped ones.
+    const isSkipped = (schoolId: string): boolean => this.skippedSchoolIds.has(schoolId);
+    return records.filter((record) => !getSchoolIds(record).some(isSkipped));
   }
 
   private reportProgress(): Promise<void> {

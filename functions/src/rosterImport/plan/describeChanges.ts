@@ -34,6 +34,7 @@ export function describeStaff(record: PlannedRecord<Account>, names: NamesById):
     name: after.display_name,
     details: compact([
       after.email,
+      after.is_responder && 'On the response team',
       before && changed.display_name && `Was ${before.display_name}`,
       before && changed.school_id && `Moves from ${names.get(before.school_id) ?? 'no school'}`,
       changed.room && `Room: ${changed.room}`,
@@ -50,6 +51,7 @@ export function describeClass(record: PlannedRecord<ClassGroup>, names: NamesByI
       before && changed.active && 'Active again',
       before && changed.name && `Was ${before.name}`,
       changed.homeroom_staff_id && `Teacher: ${names.get(changed.homeroom_staff_id)}`,
+      before && changed.homeroom_staff_id === null && 'No teacher',
       changed.period && `Period: ${changed.period}`,
       changed.room && `Room: ${changed.room}`,
     ]),

@@ -11,7 +11,12 @@ import {
   type PlannedRecord,
 } from './plannedRecord';
 
-export type PlannedClasses = Map<SourceClass, PlannedRecord<ClassGroup>>;
+export interface PlannedClass extends PlannedRecord<ClassGroup> {
+  /** True if the file names teachers for the class, and none of them can be assigned. */
+  isTeacherUnassignable?: boolean;
+}
+
+export type PlannedClasses = Map<SourceClass, PlannedClass>;
 
 /** `accounts` are the district's as they will be after the import. */
 export function planListedClasses(
@@ -22,23 +27,25 @@ export function planListedClasses(
   const accountsByEmail = new Map(accounts.map((account) => [account.email, account]));
   const storedById = new Map(district.classes.map((classGroup) => [classGroup.id, classGroup]));
 
-  function planClass(sourceClass: SourceClass): PlannedRecord<ClassGroup> {
+  function planClass(sourceClass: SourceClass): PlannedClass {
     const scope = { district_id: district.id, school_id: getSchoolId(sourceClass.schoolSourceId) };
     const id = deriveDocumentId('class', scope.school_id, sourceClass.sourceId);
     const before = storedById.get(id);
     const teacher = orderBy(sourceClass.teachers, ['isPrimary'], ['desc'])
       .flatMap(({ email }) => accountsByEmail.get(email) ?? [])
       .find((account) => account.enabled && isParticipant(account, scope));
-    return planRecord(before, {
+    const keptTeacherId = sourceClass.hasTeacherReference ? null : before?.homeroom_staff_id;
+    const record = planRecord(before, {
       id,
       ...scope,
       name: sourceClass.name,
-      homeroom_staff_id: teacher?.id ?? before?.homeroom_staff_id ?? null,
+      homeroom_staff_id: teacher?.id ?? keptTeacherId ?? null,
       period: sourceClass.period ?? before?.period ?? null,
       room: sourceClass.room ?? before?.room ?? null,
       source_id: sourceClass.sourceId,
       active: true,
     });
+    return { ...record, isTeacherUnassignable: sourceClass.hasTeacherReference && !teacher };
   }
 
   return new Map(classes.map((sourceClass) => [sourceClass, planClass(sourceClass)]));
@@ -49,7 +56,7 @@ export function planAllClasses(
   listedClasses: PlannedClasses,
   { district }: PlanContext,
   coveredSchoolIds: Set<string>,
-): PlannedRecord<ClassGroup>[] {
+): PlannedClass[] {
   // Two spellings of a school that are imported into one may list the same class.
   const listed = uniqBy([...listedClasses.values()], ({ after }) => after.id);
   // A class with a hand-entered student stays, or that student would be on no roll call.

@@ -2,10 +2,10 @@ import { lightFormat } from 'date-fns/lightFormat';
 import type { Account } from '../../../../domain/accounts/account';
 import type { ImportOptions } from '../../../../domain/rosterImport/importCallables';
 import type { Term } from '../../../../domain/rosterImport/preview';
-import type { ClassGroup, Student } from '../../../../domain/schools/roster';
+import type { Student } from '../../../../domain/schools/roster';
 import type { Roster } from '../read/roster';
 import type { StoredDistrict } from '../storedDistrict';
-import { planAllClasses, planListedClasses } from './planClasses';
+import { planAllClasses, planListedClasses, type PlannedClass } from './planClasses';
 import type { PlannedRecord } from './plannedRecord';
 import { planSchools, type PlannedSchool } from './planSchools';
 import { planStaff } from './planStaff';
@@ -19,7 +19,7 @@ export interface ImportPlan {
   terms: Term[];
   schools: PlannedSchool[];
   staff: PlannedRecord<Account>[];
-  classes: PlannedRecord<ClassGroup>[];
+  classes: PlannedClass[];
   students: PlannedRecord<Student>[];
 }
 

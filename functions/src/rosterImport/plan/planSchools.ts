@@ -10,6 +10,8 @@ export interface PlannedSchool extends Pick<School, 'id' | 'name'> {
   isNew: boolean;
   /** True when neither the source id nor the name identifies a school of the district. */
   isUnmatched: boolean;
+  /** The school that the source id was linked to, if a name match overrides that link. */
+  replacedLinkName: string | undefined;
 }
 
 function hasSameName(first: { name: string }, second: { name: string }): boolean {
@@ -36,9 +38,12 @@ export function planSchools(
 
   return makeNamesUnique(sources).map((source) => {
     const link = district.schoolLinks.find(({ source_id }) => source_id === source.source_id);
-    const matched =
-      findById(link?.school_id) ?? district.schools.find((school) => hasSameName(school, source));
-    const existing = findById(chosenIdsBySourceId[source.source_id]) ?? matched;
+    const linked = findById(link?.school_id);
+    // Another system can use the same source id for another school, so the name takes precedence.
+    const candidates = linked ? [linked, ...district.schools] : district.schools;
+    const matched = candidates.find((school) => hasSameName(school, source)) ?? linked;
+    const chosen = findById(chosenIdsBySourceId[source.source_id]);
+    const existing = chosen ?? matched;
     const newName = source.source_id === UNNAMED_SCHOOL_ID ? 'School not chosen yet' : source.name;
     return {
       id: existing?.id ?? deriveDocumentId('school', district.id, source.source_id),
@@ -46,6 +51,7 @@ export function planSchools(
       source,
       isNew: !existing,
       isUnmatched: !matched,
+      replacedLinkName: chosen || matched === linked ? undefined : linked?.name,
     };
   });
 }

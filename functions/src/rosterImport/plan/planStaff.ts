@@ -54,7 +54,9 @@ export function planStaff(
   const coveredSchoolIds = new Set<string | null>(
     staff.flatMap((person) => person.schoolSourceIds).map(getSchoolId),
   );
+  // Many exports list only teachers, so an administrator's absence does not show that they left.
   const leavers = [...unlistedByEmail.values()]
+    .filter((account) => account.role === 'staff')
     .filter((account) => isManagedByImport(account) && coveredSchoolIds.has(account.school_id))
     .map((account) => planLeaver(account, { enabled: false }));
   return [...listed, ...leavers];

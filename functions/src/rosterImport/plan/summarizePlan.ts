@@ -7,7 +7,6 @@ import type {
 import { formatStudentName } from '../../../../domain/schools/roster';
 import { sortByName } from '../../../../domain/text';
 import { getStart } from '../read/dateRanges';
-import { formatProblem } from '../read/roster';
 import {
   describeClass,
   describeStaff,
@@ -17,6 +16,7 @@ import {
   type NamesById,
 } from './describeChanges';
 import { groupProblems } from './groupProblems';
+import { listWarnings } from './listWarnings';
 import type { ImportPlan } from './planImport';
 import type { PlannedRecord, SchoolRecord } from './plannedRecord';
 
@@ -77,6 +77,6 @@ export function summarizePlan(plan: ImportPlan, activeEventSchoolIds: Set<string
     unmatched_schools: schools.filter((school) => school.isUnmatched).map(({ source }) => source),
     schools: summarizeSchools(plan, activeEventSchoolIds),
     problems: groupProblems(roster.problems),
-    warnings: roster.warnings.map(formatProblem),
+    warnings: listWarnings(plan),
   };
 }

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import type { DateRange, Term } from '../../../../domain/rosterImport/preview';
 import { getEnd, getStart, UNDATED } from '../read/dateRanges';
 import type { Roster, SourceClass } from '../read/roster';
@@ -16,27 +17,39 @@ export function findCurrentTerms(terms: Term[], today: string): Term[] {
   );
 }
 
-/** False for an enrolment outside `term`, or one that has ended while `term` has not. */
+/** False for an enrolment outside `term`, or one that is not in effect while `term` runs. */
 function isEnrolledInTerm(dates: DateRange, term: DateRange, today: string): boolean {
   const hasTermEnded = getEnd(term) < today;
   if (!hasTermEnded && getEnd(dates) < today) return false;
+  const isTermRunning = getStart(term) <= today && !hasTermEnded;
+  if (isTermRunning && getStart(dates) > today) return false;
   // OneRoster's end dates are exclusive, so ranges that only touch do not overlap.
   return getEnd(dates) > getStart(term) && getStart(dates) < getEnd(term);
+}
+
+function findEarliestEnrolmentStart({ students }: Roster): string | null {
+  const startDays = students.flatMap(({ enrolments }) =>
+    enrolments.map(({ dates }) => getStart(dates)),
+  );
+  return uniq(startDays).sort()[0] ?? null;
 }
 
 /** Drops the classes, teachers and enrolments outside `terms`. Every student is kept. */
 export function restrictToTerms(roster: Roster, terms: Term[], today: string): Roster {
   const datesByTermId = new Map(terms.map(({ id, dates }) => [id, dates]));
   const selected = new Map<SourceClass, { sourceClass: SourceClass; ranges: DateRange[] }>();
+  // A term without a start date starts with the first enrolment.
+  const defaultStart = findEarliestEnrolmentStart(roster);
   const isInAnyRange = (dates: DateRange, ranges: DateRange[]): boolean =>
     ranges.some((range) => isEnrolledInTerm(dates, range, today));
 
   for (const original of roster.classes) {
-    const ranges =
+    const termDates =
       original.termIds.length === 0
         ? [UNDATED]
         : original.termIds.flatMap((id) => datesByTermId.get(id) ?? []);
-    if (ranges.length === 0) continue;
+    if (termDates.length === 0) continue;
+    const ranges = termDates.map(({ start, end }) => ({ start: start ?? defaultStart, end }));
     const teachers = original.teachers.filter(({ dates }) => isInAnyRange(dates, ranges));
     selected.set(original, { sourceClass: { ...original, teachers }, ranges });
   }

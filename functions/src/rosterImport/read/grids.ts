@@ -76,13 +76,17 @@ function createTextGrid(file: SourceFile, text: string, delimiter: string): Grid
   };
 }
 
+/** Spreadsheets keep 15 significant digits. */
+const MIN_ROUNDED_NUMBER = 1e15;
+
 function formatWorkbookCell(value: unknown): string {
+  // Exponent notation gets a rounded id refused, as it is in a CSV file.
+  if (typeof value === 'number' && value >= MIN_ROUNDED_NUMBER) return value.toExponential();
   return value instanceof Date ? value.toISOString() : String(value ?? '');
 }
 
 async function readWorkbookGrids(file: SourceFile): Promise<Grid[]> {
-  const options = { parseNumber: (digits: string) => digits };
-  const sheets = await readWorkbook(Buffer.from(file.readBytes()), options).catch(() => {
+  const sheets = await readWorkbook(Buffer.from(file.readBytes())).catch(() => {
     throw createNotATableError(file);
   });
   return sheets.map(({ sheet, data }) => {

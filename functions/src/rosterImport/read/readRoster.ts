@@ -7,7 +7,7 @@ import { LIST_COLUMN_NAMES } from './lists/guessLayout';
 import { readList } from './lists/readList';
 import { formatProblem, type Roster } from './roster';
 import { REASONS } from './rosterBuilder';
-import { ListMappingError, NO_NAMES_MESSAGE, RosterFileError } from './rosterFileError';
+import { createContentError, NO_NAMES_MESSAGE, RosterFileError } from './rosterFileError';
 import { Table } from './table';
 import { getExtension, unpackUploads, type SourceFile } from './unpackUploads';
 
@@ -60,5 +60,5 @@ export async function readRoster(
   const roster = await readFiles(unpackUploads(uploads), listMapping);
   const cause = findEmptyRosterCause(roster);
   if (!cause) return roster;
-  throw roster.list ? new ListMappingError(cause, roster.list) : new RosterFileError(cause);
+  throw createContentError(cause, roster.list);
 }

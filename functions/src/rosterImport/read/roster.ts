@@ -27,12 +27,15 @@ export interface SourceClass {
   sourceId: string;
   schoolSourceId: string;
   name: string;
+  /** Comma-separated if the class meets in several. */
   period: string | null;
   room: string | null;
   isHomeroom: boolean;
   /** Empty for a class that runs in every term. */
   termIds: string[];
   teachers: { email: string; isPrimary: boolean; dates: DateRange }[];
+  /** True if the file names any teacher, even one who was left out of `teachers`. */
+  hasTeacherReference: boolean;
 }
 
 interface Enrolment {

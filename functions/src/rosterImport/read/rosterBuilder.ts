@@ -1,8 +1,9 @@
-import { union, unionBy } from 'es-toolkit';
+import { compact, union, unionBy, uniq } from 'es-toolkit';
 import { TEXT_LIMITS } from '../../../../domain/fields';
+import type { ListLayout } from '../../../../domain/rosterImport/listColumns';
 import type { SourceSchool, Term } from '../../../../domain/rosterImport/preview';
 import type { Problem, Roster, SourceClass, SourceStaff, SourceStudent } from './roster';
-import { RosterFileError } from './rosterFileError';
+import { createContentError } from './rosterFileError';
 import type { RowLocation } from './table';
 
 export const REASONS = {
@@ -26,6 +27,14 @@ function truncateOptionalText(text: string | null, maxLength: number): string | 
   return text ? truncateText(text, maxLength) : null;
 }
 
+/** Joins the periods in `cells` as "3,4". The length limit applies to each, so that none is lost. */
+function joinPeriods(cells: (string | null)[]): string | null {
+  const periods = compact(cells)
+    .flatMap((cell) => cell.split(/[,;|]/))
+    .map((period) => truncateText(period.trim(), TEXT_LIMITS.period));
+  return uniq(compact(periods)).join(',') || null;
+}
+
 /** Collects the records of any format, and applies the rules that all formats share. */
 export class RosterBuilder {
   readonly schools = new Map<string, SourceSchool>();
@@ -37,6 +46,9 @@ export class RosterBuilder {
   readonly warnings: Problem[] = [];
   deltaProblem: Problem | null = null;
   private readonly staff = new Map<string, SourceStaff>();
+
+  /** `list` is null for an export. */
+  constructor(private readonly list: ListLayout | null) {}
 
   skipRow({ file, line }: RowLocation, reason: string, subject = ''): void {
     this.problems.push({ file, line, reason, subject });
@@ -59,16 +71,17 @@ export class RosterBuilder {
     });
   }
 
-  /** A repeated `key` adds its terms and teachers to the earlier class. */
+  /** A repeated `key` adds its periods, terms and teachers to the earlier class. */
   addClass(key: string, fields: SourceClass): SourceClass {
     const sourceClass = this.classes.get(key) ?? {
       ...fields,
       name: truncateText(fields.name, TEXT_LIMITS.className),
-      period: truncateOptionalText(fields.period, TEXT_LIMITS.period),
       room: truncateOptionalText(fields.room, TEXT_LIMITS.location),
     };
+    sourceClass.period = joinPeriods([sourceClass.period, fields.period]);
     sourceClass.termIds = union(sourceClass.termIds, fields.termIds);
     sourceClass.teachers = unionBy(sourceClass.teachers, fields.teachers, ({ email }) => email);
+    sourceClass.hasTeacherReference ||= fields.hasTeacherReference;
     this.classes.set(key, sourceClass);
     return sourceClass;
   }
@@ -81,8 +94,9 @@ export class RosterBuilder {
   ): SourceStudent | undefined {
     const { sourceId, schoolSourceId } = fields;
     if (FORMATTED_NUMBER_PATTERN.test(sourceId)) {
-      throw new RosterFileError(
+      throw createContentError(
         `${row.file}, line ${row.line}: a spreadsheet has turned the ID into the number ${sourceId}. Export it again with the ID column as text.`,
+        this.list,
       );
     }
     const firstName = truncateText(fields.firstName, TEXT_LIMITS.studentName);
@@ -104,10 +118,10 @@ export class RosterBuilder {
     return student;
   }
 
-  build({ formatName, list }: Pick<Roster, 'formatName' | 'list'>): Roster {
+  build(formatName: string): Roster {
     return {
       formatName,
-      list,
+      list: this.list,
       schools: [...this.schools.values()],
       terms: [...this.terms.values()],
       staff: [...this.staff.values()],

@@ -13,5 +13,10 @@ export class ListMappingError extends RosterFileError {
   }
 }
 
+/** The error for unusable values. In a plain list, a wrongly mapped column can be the cause. */
+export function createContentError(message: string, list: ListLayout | null): RosterFileError {
+  return list ? new ListMappingError(message, list) : new RosterFileError(message);
+}
+
 export const NO_NAMES_MESSAGE =
   'No student has a name, so no roll call can be made. Export it again with first and last names.';

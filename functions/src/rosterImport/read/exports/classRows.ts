@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { splitIds } from '../cells';
 import { UNDATED } from '../dateRanges';
-import { isInactive, isPrimary } from '../keywords';
+import { isInactive, isPrimary, parseRole } from '../keywords';
 import { REASONS } from '../rosterBuilder';
 import {
   formatWithSchoolId,
@@ -47,9 +47,8 @@ export function readClassRow(row: ExportRow, context: TableContext): void {
     skippedClassIds.add(id);
     return builder.skipRow(row, reason, formatWithSchoolId(name, row.get('schoolId')));
   }
-  const teacherEmails = [row.get('personId'), row.get('alternatePersonId')].flatMap(
-    (personId) => staffEmailsById.get(personId) ?? [],
-  );
+  const teacherIds = compact([row.get('personId'), row.get('alternatePersonId')]);
+  const teacherEmails = teacherIds.flatMap((personId) => staffEmailsById.get(personId) ?? []);
   builder.addClass(id, {
     sourceId: id,
     schoolSourceId: row.get('schoolId'),
@@ -59,6 +58,7 @@ export function readClassRow(row: ExportRow, context: TableContext): void {
     isHomeroom: /homeroom/i.test(`${row.get('type')} ${name}`),
     termIds: addClassTerms(row, context),
     teachers: teacherEmails.map((email) => ({ email, isPrimary: false, dates: UNDATED })),
+    hasTeacherReference: teacherIds.length > 0,
   });
 }
 
@@ -81,6 +81,8 @@ export function readEnrolmentRow(row: ExportRow, context: TableContext): void {
     return;
   }
   const email = tableFormat.role !== 'student' && state.staffEmailsById.get(personId);
+  const role = tableFormat.role ?? parseRole(row.get('role'));
+  if (email || role === 'staff') sourceClass.hasTeacherReference = true;
   if (email) {
     const dates = dateReader.readRange(row);
     sourceClass.teachers.push({ email, isPrimary: isPrimary(row.get('primary')), dates });

@@ -15,7 +15,7 @@ export interface Membership {
 
 /** What the tables read so far have established. */
 export class ExportState {
-  readonly builder = new RosterBuilder();
+  readonly builder = new RosterBuilder(null);
   readonly organizations = new Map<string, { name: string; type: string; parentId: string }>();
   /** Every academic session. Only those that a class uses become terms of the roster. */
   readonly sessions = new Map<string, Term>();

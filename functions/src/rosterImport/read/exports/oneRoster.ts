@@ -77,6 +77,7 @@ export const ONE_ROSTER: ExportFormat = {
       requiredColumns: { classId: ['classSourcedId'], personId: ['userSourcedId'] },
       optionalColumns: {
         status,
+        role: ['role'],
         primary: ['primary'],
         startDate: ['beginDate'],
         endDate: ['endDate'],

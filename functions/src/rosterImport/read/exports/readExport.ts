@@ -81,9 +81,12 @@ export async function readExport({ format, members }: ExportFiles): Promise<Rost
       rowCount += 1;
       readRow(row, context);
     });
-    assertIdsMatch(builder.problems.slice(earlierProblemCount), rowCount);
+    // An optional staff table may list only the district office, which is not among the schools.
+    const isOptionalStaffTable = isOptional && content === 'people';
+    if (!isOptionalStaffTable)
+      assertIdsMatch(builder.problems.slice(earlierProblemCount), rowCount);
     if (content === 'organizations') assertSchoolsOfOneDistrict(state, table.fileName);
     builder.warnings.push(...context.dateReader.resolveRanges(format.dateOrder));
   }
-  return builder.build({ formatName: format.name, list: null });
+  return builder.build(format.name);
 }

@@ -61,6 +61,7 @@ export const LIST_COLUMN_NAMES: Record<ListKind, ColumnNames<ListField>> = {
       ...['advisory', 'form', 'reg group', 'classroom', 'room', 'homeroom teacher', 'teacher'],
       'teacher name',
     ],
+    period: ['period', 'periods', 'class period', 'section period', 'per', 'block'],
     teacherEmail: ['teacher email', 'teacher email address', 'homeroom teacher email'],
   },
   staff: {
@@ -74,11 +75,14 @@ export const LIST_COLUMN_NAMES: Record<ListKind, ColumnNames<ListField>> = {
 };
 
 const STUDENT_HINT_PATTERN = /student|pupil|child|parent|guardian/i;
+/** Names of departments, which are no sign of a student list. */
+const DEPARTMENT_PATTERN =
+  /childhood|(student|pupil|child).?(affairs|care|development|nutrition|services|support)/gi;
 
 /** Any sign of students or guardians wins, because a staff list creates accounts. */
 function guessKind(table: Table, columns: ListLayout['guessed_columns']): ListKind {
-  const text = [table.fileName, ...table.headers].join(' ');
-  if (STUDENT_HINT_PATTERN.test(text)) return 'students';
+  const text = [table.fileName, ...table.headers].join(' · ');
+  if (STUDENT_HINT_PATTERN.test(text.replace(DEPARTMENT_PATTERN, ''))) return 'students';
   if (/staff|employee|faculty|job.?title|position/i.test(text)) return 'staff';
   if (/teacher/i.test(table.fileName)) return 'staff';
   const hasStudentColumn =

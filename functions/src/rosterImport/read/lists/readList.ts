@@ -1,11 +1,8 @@
 import type { ListField, ListMapping } from '../../../../../domain/rosterImport/listColumns';
 import { UNNAMED_SCHOOL_ID } from '../../../../../domain/rosterImport/preview';
 import { DERIVED_ID_PREFIX } from '../../../../../domain/schools/roster';
-import { normalizeForSearch } from '../../../../../domain/text';
 import { computeSha256 } from '../../../core/hash';
-import { parseEmail } from '../cells';
-import { UNDATED } from '../dateRanges';
-import type { Roster } from '../roster';
+import type { Roster, SourceStudent } from '../roster';
 import { RosterBuilder } from '../rosterBuilder';
 import type { Row, Table } from '../table';
 import { guessLayout } from './guessLayout';
@@ -15,12 +12,14 @@ import {
   findExclusion,
   findRowError,
 } from './listChecks';
+import {
+  addEnrolments,
+  listNamesakeWarnings,
+  readEnrolment,
+  type ListEnrolment,
+} from './listEnrolments';
+import { toNameKey } from './nameKey';
 import { formatPersonName, readPersonName } from './personName';
-
-/** Equal for two spellings of one name, such as "St. Mary’s" and "st marys". */
-function toNameKey(name: string): string {
-  return normalizeForSearch(name.normalize('NFKC').replace(/[.\p{Dash}]/gu, ' '));
-}
 
 /** Returns the school's source id, which is its first spelling in the list. */
 function addSchool(builder: RosterBuilder, row: Row<ListField>): string {
@@ -53,29 +52,13 @@ function addStudent(
   builder: RosterBuilder,
   row: Row<ListField>,
   nameCounts: Map<string, number>,
-): void {
+): SourceStudent | undefined {
   const schoolSourceId = addSchool(builder, row);
   const name = readPersonName(row);
   const sourceId =
     row.get('id') || deriveStudentId(nameCounts, schoolSourceId, formatPersonName(name));
   const fields = { sourceId, schoolSourceId, ...name, grade: row.get('grade') };
-  const student = builder.addStudent(row, `${schoolSourceId}\n${sourceId}`, fields);
-
-  const className = row.get('className');
-  if (!student || className === '') return;
-  const classSourceId = `${DERIVED_ID_PREFIX}${toNameKey(className)}`;
-  const email = parseEmail(row.get('teacherEmail'));
-  const sourceClass = builder.addClass(`${schoolSourceId}\n${classSourceId}`, {
-    sourceId: classSourceId,
-    schoolSourceId,
-    name: className,
-    period: null,
-    room: null,
-    isHomeroom: false,
-    termIds: [],
-    teachers: email ? [{ email, isPrimary: false, dates: UNDATED }] : [],
-  });
-  student.enrolments.push({ sourceClass, dates: UNDATED });
+  return builder.addStudent(row, `${schoolSourceId}\n${sourceId}`, fields);
 }
 
 /** Reads a plain staff or student list. A null `mapping` is guessed from the headers. */
@@ -85,8 +68,9 @@ export function readList(table: Table, mapping: ListMapping | null): Roster {
   assertMappingComplete(table.fileName, layout);
 
   const { kind, columns } = layout.mapping;
-  const builder = new RosterBuilder();
+  const builder = new RosterBuilder(layout);
   const nameCounts = new Map<string, number>();
+  const enrolments: ListEnrolment[] = [];
   table.visitRows(columns, (row) => {
     const name = formatPersonName(readPersonName(row));
     const exclusion = findExclusion(row, layout);
@@ -97,14 +81,16 @@ export function readList(table: Table, mapping: ListMapping | null): Roster {
       return builder.skipRow(row, error, name);
     }
     assertStatusUnambiguous(row, layout);
-    if (kind === 'staff') addStaff(builder, row);
-    else addStudent(builder, row, nameCounts);
+    if (kind === 'staff') return addStaff(builder, row);
+    const student = addStudent(builder, row, nameCounts);
+    if (student && row.get('className')) enrolments.push(readEnrolment(row, student));
   });
+  addEnrolments(builder, enrolments);
+  builder.warnings.push(...listNamesakeWarnings(table.fileName, enrolments));
 
   for (const subject of table.unreadSheetNames) {
     const reason = `The sheet “${subject}” was not read. Save it as a file of its own to import it.`;
     builder.warnings.push({ file: table.fileName, line: 1, reason, subject });
   }
-  const formatName = kind === 'staff' ? 'Staff list' : 'Student list';
-  return builder.build({ formatName, list: layout });
+  return builder.build(kind === 'staff' ? 'Staff list' : 'Student list');
 }
