@@ -5,6 +5,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
 }
 
+/** Such as "58 of 60". */
+export function formatShare(count: number, totalCount: number): string {
+  return `${count.toLocaleString('en-US')} of ${totalCount.toLocaleString('en-US')}`;
+}
+
 /** Lower case, without accents and with single spaces, so that "josé" matches "Jose". */
 export function normalizeForSearch(text: string): string {
   return deburr(text)

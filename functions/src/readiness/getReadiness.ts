@@ -3,18 +3,9 @@ import { actionSettingsCollection } from '../../../domain/actions/actionSetting'
 import { devicesCollection } from '../../../domain/push/device';
 import { buildReadinessReport, type ReadinessReport } from '../../../domain/push/readiness';
 import { classGroupsCollection } from '../../../domain/schools/roster';
-import { schoolsCollection, type School } from '../../../domain/schools/school';
 import type { CallerContext } from '../core/callable';
-import { createAccessRefusal } from '../core/refusal';
 import { listUnconfiguredPlatforms } from '../push/unconfiguredPlatforms';
-import { loadSchool } from '../schools/loadSchool';
-
-async function loadSchools(context: CallerContext, schoolId: string | null): Promise<School[]> {
-  if (schoolId !== null) return [await loadSchool(context, schoolId)];
-  const { db, caller } = context;
-  if (caller.role !== 'district_admin') throw createAccessRefusal();
-  return db.find(schoolsCollection, { district_id: caller.district_id });
-}
+import { loadSchools } from '../schools/loadSchool';
 
 export async function getReadiness(
   context: CallerContext,

@@ -12,36 +12,17 @@ import {
 import { eventReportsCollection } from '../../../domain/reports/eventReport';
 import { manualDrillsCollection } from '../../../domain/reports/manualDrill';
 import type { ReportRequest } from '../../../domain/reports/reportsCallable';
-import {
-  districtsCollection,
-  schoolsCollection,
-  type School,
-} from '../../../domain/schools/school';
+import { districtsCollection, type School } from '../../../domain/schools/school';
 import { sortByName } from '../../../domain/text';
 import type { CallerContext } from '../core/callable';
 import { createAccessRefusal } from '../core/refusal';
 import type { ServerServices } from '../core/services';
-import { loadSchool } from '../schools/loadSchool';
+import { loadSchools } from '../schools/loadSchool';
 import { loadTargets } from './loadTargets';
 import { pendingReportsCollection } from './pendingReport';
 import { refreshReport } from './refreshReport';
 
 const summariesCollection = defineCollection(eventReportsCollection.name, reportSummarySchema);
-
-async function loadSchools(
-  context: CallerContext,
-  schoolId: string | null,
-): Promise<{ name: string; schools: School[] }> {
-  const { db, caller } = context;
-  if (schoolId !== null) {
-    const school = await loadSchool(context, schoolId);
-    return { name: school.name, schools: [school] };
-  }
-  const district = await db.get(districtsCollection, caller.district_id);
-  if (!district || caller.role !== 'district_admin') throw createAccessRefusal();
-  const schools = await db.find(schoolsCollection, { district_id: district.id });
-  return { name: district.name, schools: sortByName(schools, (school) => school.name) };
-}
 
 async function loadEntries(
   services: ServerServices,
@@ -86,13 +67,15 @@ export async function getDrillLog(
   { school_id, school_year }: ReportRequest<'getDrillLog'>,
 ): Promise<DrillLog> {
   const { district_id } = context.caller;
-  const { name, schools } = await loadSchools(context, school_id);
+  const schools = await loadSchools(context, school_id);
+  const subject = school_id ? schools[0] : await context.db.get(districtsCollection, district_id);
+  if (!subject) throw createAccessRefusal();
   const [targets, entries] = await Promise.all([
     loadTargets(context.db, district_id, school_year),
     loadEntries(context, school_id ? { district_id, school_id } : { district_id }, school_year),
   ]);
-  const schoolLogs = schools
+  const schoolLogs = sortByName(schools, (school) => school.name)
     .map((school) => buildSchoolLog(school, entries))
     .filter(({ school, drills }) => school.active || drills.length > 0 || school.id === school_id);
-  return { school_id, name, school_year, targets, schools: schoolLogs };
+  return { school_id, name: subject.name, school_year, targets, schools: schoolLogs };
 }

@@ -1,5 +1,4 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import type { ApplyRequest } from '../../../domain/rosterImport/importCallables';
 import { applyImport } from '../../api/rosterImport';
@@ -13,13 +12,13 @@ import { ReviewStep } from './Review/ReviewStep';
 import type { FileSelection } from './Review/useImportReview';
 
 export function ImportScreen(): ReactNode {
-  const { backend } = useServices();
+  const { backend, createId } = useServices();
   const queryClient = useQueryClient();
   const [selection, setSelection] = useState<FileSelection | null>(null);
   // With a gcTime of 0, neither mutation keeps the files in memory after this screen.
   const picking = useMutation({
     mutationFn: pickUploads,
-    onSuccess: (files) => setSelection(files && { id: randomUUID(), files }),
+    onSuccess: (files) => setSelection(files && { id: createId(), files }),
     gcTime: 0,
   });
   const applying = useMutation({

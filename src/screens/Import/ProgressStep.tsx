@@ -6,6 +6,7 @@ import { formatCount } from '../../../domain/text';
 import { fetchImportProgress } from '../../api/rosterImport';
 import { AppText } from '../../components/AppText';
 import { ScreenScroll } from '../../components/layout/Screen';
+import { ProgressBar } from '../../components/ProgressBar';
 import { useScreenAwake } from '../../device/useScreenAwake';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
@@ -27,22 +28,15 @@ export function ProgressStep({ importId }: { importId: string }): ReactNode {
     refetchInterval: POLL_INTERVAL_MS,
     gcTime: 0,
   });
-  const percent = progress ? Math.round((100 * progress.done_count) / progress.total_count) : 0;
 
   return (
     <ScreenScroll>
       <StepHeadline icon="sync" title="Importing" message="Keep this screen open until it is done.">
-        <View
-          accessible
-          role="progressbar"
-          aria-label="Import progress"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={[styles.track, { backgroundColor: theme.border }]}
-        >
-          <View style={[styles.fill, { width: `${percent}%`, backgroundColor: theme.link }]} />
-        </View>
+        <ProgressBar
+          value={progress?.done_count ?? 0}
+          max={progress?.total_count ?? 1}
+          tone="link"
+        />
         <View style={styles.status}>
           <ActivityIndicator aria-hidden color={theme.link} />
           <AppText variant="label">
@@ -57,7 +51,5 @@ export function ProgressStep({ importId }: { importId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  track: { height: 10, borderRadius: 5, overflow: 'hidden' },
-  fill: { height: '100%', borderRadius: 5 },
   status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
 });

@@ -11,7 +11,7 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/ListStates';
 import { PagedList } from '../../components/PagedList';
 import { RecordRow } from '../../components/RecordRow';
-import { TextField } from '../../components/TextField';
+import { SearchField } from '../../components/TextField';
 import { useTheme } from '../../hooks/useTheme';
 import { getSchoolCaption } from './getSchoolCaption';
 
@@ -82,12 +82,8 @@ export function PeopleSection({ report }: Props): ReactNode {
     .filter(({ name, email }) => matchesSearch(`${name} ${email}`, searchText));
   return (
     <>
-      <TextField
+      <SearchField
         label="Search by name or email"
-        isLabelHidden
-        inputMode="search"
-        autoCapitalize="none"
-        autoCorrect={false}
         value={searchText}
         onChangeText={setSearchText}
       />

@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { isSetupIncomplete, type SchoolReadiness } from '../../../domain/push/readiness';
+import { formatShare } from '../../../domain/text';
 import { Badge } from '../../components/Badge';
 import { EmptyState } from '../../components/ListStates';
 import { PagedList } from '../../components/PagedList';
@@ -27,7 +28,9 @@ function SchoolRow({ school, onPress }: SchoolRowProps): ReactNode {
     <RecordRow
       title={school.name}
       lines={[
-        staffCount > 0 ? `An alarm would reach ${reachableCount} of ${staffCount}` : 'No staff yet',
+        staffCount > 0
+          ? `An alarm would reach ${formatShare(reachableCount, staffCount)}`
+          : 'No staff yet',
       ]}
       stripeColor={theme[getSchoolTone(school)]}
       badges={

@@ -3,7 +3,7 @@ import type { Account } from '../../../../domain/accounts/account';
 import { FORMER_STAFF_NAME } from '../../../../domain/accounts/directory';
 import { ButtonRow } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
-import { ConfirmedButton } from '../ConfirmedButton';
+import { ConfirmedButton } from '../../../components/ConfirmedButton';
 import { useDistrictMutation } from '../districtQueries';
 
 interface Props {

@@ -4,10 +4,10 @@ import type { Account } from '../../../../domain/accounts/account';
 import { accountFormSchema, type AccountForm } from '../../../../domain/district/forms';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useServerForm } from '../../../components/form/useServerForm';
+import { useNewId } from '../../../hooks/useNewId';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSchools } from '../../../store/slices/schoolsSlice';
 import { useDistrictMutation } from '../districtQueries';
-import { useNewId } from '../useNewId';
 import { AccountAccessButtons } from './AccountAccessButtons';
 import { AccountFields } from './AccountFields';
 

@@ -8,10 +8,10 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { FormSwitch } from '../../../components/form/SwitchRow';
 import { useServerForm } from '../../../components/form/useServerForm';
+import { useNewId } from '../../../hooks/useNewId';
 import { useStaffName } from '../../../hooks/useStaffEntry';
 import { toAccountOption } from '../Accounts/toAccountOption';
 import { useDistrictMutation, useSchoolAccounts } from '../districtQueries';
-import { useNewId } from '../useNewId';
 
 const NEW_CLASS = { name: '', homeroom_staff_id: null, period: null, room: null, active: true };
 

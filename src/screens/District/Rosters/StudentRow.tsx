@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { formatGrade } from '../../../../domain/rollCalls/rosterStudent';
+import { formatStudentDetails } from '../../../../domain/rollCalls/rosterStudent';
 import { formatStudentName, type Student } from '../../../../domain/schools/roster';
-import { joinDetails } from '../../../../domain/text';
 import { Badge } from '../../../components/Badge';
 import type { Tone } from '../../../config/theme';
 import { TableRow } from '../TableRow';
@@ -20,12 +19,11 @@ interface Props {
 }
 
 export function StudentRow({ student, homeClassName, onPress }: Props): ReactNode {
-  const { grade, source_id } = student;
   const problem = getRosterProblem(student);
   return (
     <TableRow
       title={formatStudentName(student)}
-      details={[homeClassName, joinDetails(formatGrade(grade), source_id && `ID ${source_id}`)]}
+      details={[homeClassName, formatStudentDetails(student)]}
       tone={problem?.tone ?? 'safe'}
       badges={problem && <Badge {...problem} />}
       onPress={onPress}

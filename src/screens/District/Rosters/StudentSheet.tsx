@@ -7,9 +7,9 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { FormSwitch } from '../../../components/form/SwitchRow';
 import { useServerForm } from '../../../components/form/useServerForm';
+import { useNewId } from '../../../hooks/useNewId';
 import { useDistrictMutation } from '../districtQueries';
 import { NAME_INPUT_PROPS } from '../nameInputProps';
-import { useNewId } from '../useNewId';
 import { useSchoolOptions } from '../useSchoolOptions';
 import { StudentClassesField } from './StudentClassesField';
 

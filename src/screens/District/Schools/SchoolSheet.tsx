@@ -7,10 +7,10 @@ import { FormTextField } from '../../../components/form/FormTextField';
 import { FormSwitch } from '../../../components/form/SwitchRow';
 import { TimezonePicker } from '../../../components/form/TimezonePicker';
 import { useServerForm } from '../../../components/form/useServerForm';
+import { useNewId } from '../../../hooks/useNewId';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSchools } from '../../../store/slices/schoolsSlice';
 import { useDistrictMutation } from '../districtQueries';
-import { useNewId } from '../useNewId';
 
 interface Props {
   /** Omit it to add a school. */

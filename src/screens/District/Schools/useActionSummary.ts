@@ -1,4 +1,5 @@
 import { ACTION_TYPES } from '../../../../domain/actions/actionType';
+import { formatShare } from '../../../../domain/text';
 import { useAppSelector } from '../../../store/hooks';
 import { selectActionSettings } from '../../../store/slices/schoolsSlice';
 
@@ -13,5 +14,5 @@ export function useActionSummary(schoolId: string): ActionSummary {
   if (!settings) return { caption: 'Loading actions…', tone: 'link' };
   const enabledCount = settings.filter((setting) => setting.enabled).length;
   if (enabledCount === 0) return { caption: 'No actions are on yet', tone: 'caution' };
-  return { caption: `${enabledCount} of ${ACTION_TYPES.length} actions on`, tone: 'link' };
+  return { caption: `${formatShare(enabledCount, ACTION_TYPES.length)} actions on`, tone: 'link' };
 }

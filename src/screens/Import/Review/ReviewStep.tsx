@@ -1,5 +1,4 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import type { ApplyRequest, ImportResult } from '../../../../domain/rosterImport/importCallables';
 import type { ImportPreview } from '../../../../domain/rosterImport/preview';
@@ -10,6 +9,7 @@ import { Callout } from '../../../components/Callout';
 import { ScreenScroll } from '../../../components/layout/Screen';
 import { ErrorState, LoadingState } from '../../../components/ListStates';
 import { MenuGroup, MenuRow } from '../../../components/MenuRow';
+import { useServices } from '../../../hooks/useServices';
 import { ProgressStep } from '../ProgressStep';
 import { ApplyFooter } from './ApplyFooter';
 import { ColumnMapping } from './ColumnMapping';
@@ -24,6 +24,7 @@ interface Props {
 
 export function ReviewStep({ selection, applying, onRestart }: Props): ReactNode {
   const { files } = selection;
+  const { createId } = useServices();
   const review = useImportReview(selection);
   const { options, previewQuery } = review;
   const { data: result, error } = previewQuery;
@@ -36,7 +37,7 @@ export function ReviewStep({ selection, applying, onRestart }: Props): ReactNode
     applying.mutate({
       ...options,
       files,
-      import_id: randomUUID(),
+      import_id: createId(),
       timezones: Object.fromEntries(timezoneEntries),
       confirmed_leaver_ids: leaverIds,
     });

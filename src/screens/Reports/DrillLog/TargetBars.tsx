@@ -6,9 +6,9 @@ import {
   getDrillKindKey,
   type TargetProgress,
 } from '../../../../domain/reports/drillTargets';
+import { formatShare } from '../../../../domain/text';
 import { AppText } from '../../../components/AppText';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { formatShare } from '../paper/paperDocument';
 
 export function TargetBars({ targets }: { targets: TargetProgress[] }): ReactNode {
   return targets.map((target) => {

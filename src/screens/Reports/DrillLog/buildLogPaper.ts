@@ -14,10 +14,10 @@ import {
 import { NOTE_FIELDS, NOTE_LABELS } from '../../../../domain/reports/eventReport';
 import { formatLocalDate, formatLocalTime } from '../../../../domain/reports/localTime';
 import { formatSchoolYear } from '../../../../domain/reports/schoolYear';
+import { formatShare } from '../../../../domain/text';
 import { formatElapsed } from '../../../../domain/time';
 import {
   createTableBlock,
-  formatShare,
   type Cell,
   type PaperDocument,
   type Section,

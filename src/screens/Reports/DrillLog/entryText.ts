@@ -6,9 +6,8 @@ import {
   type ReportSummary,
 } from '../../../../domain/reports/drillLog';
 import { isSignedOff } from '../../../../domain/reports/eventReport';
-import { formatCount } from '../../../../domain/text';
+import { formatCount, formatShare } from '../../../../domain/text';
 import { formatElapsed } from '../../../../domain/time';
-import { formatShare } from '../paper/paperDocument';
 
 export function describeParticipants(entry: LogEntry): string {
   if (entry.source === 'manual') {

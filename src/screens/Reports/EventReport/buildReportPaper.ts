@@ -12,8 +12,8 @@ import {
   formatTimestamp,
   getLocalDate,
 } from '../../../../domain/reports/localTime';
+import { formatShare } from '../../../../domain/text';
 import {
-  formatShare,
   type Block,
   type Cell,
   type Chart,

@@ -8,8 +8,9 @@ import {
   type ReportView,
 } from '../../../../domain/reports/eventReport';
 import { formatTimestamp } from '../../../../domain/reports/localTime';
+import { formatShare } from '../../../../domain/text';
 import { formatElapsed } from '../../../../domain/time';
-import { formatCounts, formatShare, type Cell, type Fact } from '../paper/paperDocument';
+import { formatCounts, type Cell, type Fact } from '../paper/paperDocument';
 
 export function listEventFacts(view: ReportView): Fact[] {
   const { report } = view;

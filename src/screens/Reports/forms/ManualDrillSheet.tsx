@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { MANUAL_DRILL_LABEL } from '../../../../domain/reports/drillLog';
 import type { DrillTarget } from '../../../../domain/reports/drillTargets';
@@ -7,7 +7,7 @@ import { manualDrillFieldsSchema, type ManualDrill } from '../../../../domain/re
 import { getSchoolYear } from '../../../../domain/reports/schoolYear';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { useServerForm } from '../../../components/form/useServerForm';
-import { useServices } from '../../../hooks/useServices';
+import { useNewId } from '../../../hooks/useNewId';
 import { useLocalDate } from '../useLocalDate';
 import { useReportMutation } from '../useReports';
 import { CountField } from './CountField';
@@ -35,8 +35,8 @@ interface Props {
 }
 
 export function ManualDrillSheet({ schoolId, targets, drill, onSaved, onClose }: Props): ReactNode {
-  const { createId } = useServices();
-  const [drillId] = useState(() => drill?.id ?? createId());
+  const newId = useNewId();
+  const drillId = drill?.id ?? newId;
   const today = useLocalDate(schoolId);
   const saveDrill = useReportMutation('saveManualDrill');
   const form = useServerForm({

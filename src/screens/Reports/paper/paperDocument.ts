@@ -47,11 +47,6 @@ export interface PaperDocument {
   footnote: string;
 }
 
-/** Such as "58 of 60". */
-export function formatShare(count: number, totalCount: number): string {
-  return `${count.toLocaleString('en-US')} of ${totalCount.toLocaleString('en-US')}`;
-}
-
 /** Such as "2 absent · 1 missing". Zero counts are left out. */
 export function formatCounts(countsByLabel: Record<string, number>): string {
   return Object.entries(countsByLabel)

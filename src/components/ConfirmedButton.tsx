@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { ErrorCallout } from '../../components/Callout';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import type { IconName } from '../../components/Icon';
+import { Button } from './Button';
+import { ErrorCallout } from './Callout';
+import { ConfirmDialog } from './ConfirmDialog';
+import type { IconName } from './Icon';
 
 interface Props {
   label: string;
