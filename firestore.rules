@@ -29,13 +29,22 @@ service cloud.firestore {
       return caller.role != 'staff' && isParticipant(caller, data);
     }
 
-    function isOwner(accountId) {
-      return getCallerId() == accountId && getCaller().enabled;
+    function isOwner(caller, accountId) {
+      return caller.enabled && caller.id == accountId;
+    }
+
+    function isOwnerOrAdministrator(caller, data, ownerField) {
+      return isParticipant(caller, data) && (caller.role != 'staff' || data[ownerField] == caller.id);
     }
 
     // Exactly-once writes read their document first, so its absence must be readable.
     function isMissing() {
       return resource == null && getCaller().enabled;
+    }
+
+    // Only one's own absence is readable: another's would reveal who has not responded.
+    function isOwnMissingRow(id) {
+      return resource == null && id.matches('.*_' + getCallerId());
     }
 
     function hasExactly(data, fields) {
@@ -54,24 +63,24 @@ service cloud.firestore {
       return value is string && value.matches('[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}');
     }
 
-    function isInEvent(data, states) {
+    function isInActiveEvent(caller, data) {
       let event = getData('events', data.event_id);
-      return event.state in states
+      return event.state == 'active'
         && event.district_id == data.district_id
         && event.school_id == data.school_id
-        && isParticipant(getCaller(), event);
+        && isParticipant(caller, event);
     }
 
     // Written by their owner.
 
     match /staffStatus/{id} {
-      function isValidStatus(data) {
+      function isValidStatus(caller, data) {
         return hasExactly(data, ['district_id', 'school_id', 'event_id', 'account_id', 'status',
             'note', 'location', 'client_id', 'call_id', 'installation_id', 'revision',
             'first_responded_at', 'updated_at'])
           && id == data.event_id + '_' + data.account_id
-          && isOwner(data.account_id)
-          && isInEvent(data, ['active'])
+          && isOwner(caller, data.account_id)
+          && isInActiveEvent(caller, data)
           && ((data.status == 'safe' && data.call_id == null)
             || (data.status == 'need_help' && isUuid(data.call_id)))
           && isOptionalText(data.note, 200)
@@ -80,52 +89,51 @@ service cloud.firestore {
           && isUuid(data.installation_id)
           && data.updated_at == request.time;
       }
-      // Only one's own absence is readable: another's would reveal who has not responded.
-      allow get: if isMissing() && id.matches('.*_' + getCallerId());
-      allow read: if isAdministrator(getCaller(), resource.data) || isOwner(resource.data.account_id);
-      allow create: if isValidStatus(request.resource.data)
+      allow get: if isOwnMissingRow(id);
+      allow read: if isOwnerOrAdministrator(getCaller(), resource.data, 'account_id');
+      allow create: if isValidStatus(getCaller(), request.resource.data)
         && request.resource.data.revision == 1
         && request.resource.data.first_responded_at == request.time;
-      allow update: if isValidStatus(request.resource.data)
+      allow update: if isValidStatus(getCaller(), request.resource.data)
         && request.resource.data.revision == resource.data.revision + 1
         && request.resource.data.first_responded_at == resource.data.first_responded_at;
     }
 
     match /messages/{id} {
-      function isValidMessage(data) {
+      function isValidMessage(caller, data) {
         return hasExactly(data, ['district_id', 'school_id', 'event_id', 'sender_id', 'body',
             'client_id', 'sent_at'])
           && isUuid(id)
           && id == data.client_id
-          && isOwner(data.sender_id)
-          && isInEvent(data, ['active'])
+          && isOwner(caller, data.sender_id)
+          && isInActiveEvent(caller, data)
           && isText(data.body, 1000)
           && data.sent_at == request.time;
       }
       allow get: if isMissing();
       allow read: if isParticipant(getCaller(), resource.data);
-      allow create: if isValidMessage(request.resource.data);
+      allow create: if isValidMessage(getCaller(), request.resource.data);
     }
 
     match /receipts/{id} {
-      function isValidReceipt(data) {
+      function isValidReceipt(caller, data) {
         return hasExactly(data, ['district_id', 'school_id', 'event_id', 'account_id', 'seen_at'])
           && id == data.event_id + '_' + data.account_id
-          && isOwner(data.account_id)
-          && isInEvent(data, ['active'])
+          && isOwner(caller, data.account_id)
+          && isInActiveEvent(caller, data)
           && data.seen_at == request.time;
       }
-      allow get: if isMissing() && id.matches('.*_' + getCallerId());
-      allow read: if isAdministrator(getCaller(), resource.data) || isOwner(resource.data.account_id);
-      allow create: if isValidReceipt(request.resource.data);
+      allow get: if isOwnMissingRow(id);
+      allow read: if isOwnerOrAdministrator(getCaller(), resource.data, 'account_id');
+      allow create: if isValidReceipt(getCaller(), request.resource.data);
     }
 
     match /devices/{id} {
-      function isValidDevice(data, caller) {
+      function isValidDevice(caller, data) {
         return hasExactly(data, ['account_id', 'district_id', 'school_id', 'role', 'is_responder',
             'push_token', 'platform', 'app_version', 'alerts_allowed', 'critical_allowed',
             'updated_at'])
-          && isOwner(data.account_id)
+          && isOwner(caller, data.account_id)
           && id.matches(data.account_id + '_[0-9a-f]{64}')
           && data.district_id == caller.district_id
           && data.school_id == caller.school_id
@@ -138,8 +146,8 @@ service cloud.firestore {
           && data.critical_allowed is bool
           && data.updated_at == request.time;
       }
-      allow read, delete: if isOwner(resource.data.account_id);
-      allow create, update: if isValidDevice(request.resource.data, getCaller());
+      allow read, delete: if isOwner(getCaller(), resource.data.account_id);
+      allow create, update: if isValidDevice(getCaller(), request.resource.data);
     }
 
     // Written only by the server. A collection that is not listed is not readable either.
@@ -184,16 +192,12 @@ service cloud.firestore {
       allow read: if canReadCall(getCaller(), resource.data);
     }
 
-    function isAssigneeOrAdministrator(caller, data) {
-      return isParticipant(caller, data) && (caller.role != 'staff' || data.assigned_to == caller.id);
-    }
-
     match /rollCalls/{id} {
-      allow read: if isAssigneeOrAdministrator(getCaller(), resource.data);
+      allow read: if isOwnerOrAdministrator(getCaller(), resource.data, 'assigned_to');
     }
 
     match /rollCallEntries/{id} {
-      allow read: if isAssigneeOrAdministrator(getCaller(), resource.data);
+      allow read: if isOwnerOrAdministrator(getCaller(), resource.data, 'assigned_to');
     }
 
     match /{collection}/{id} {

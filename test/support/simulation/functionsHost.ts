@@ -38,7 +38,7 @@ export function startFunctionsHost(services, districtId: string, deliveryCount =
       .where('district_id', '==', districtId);
     return documents.onSnapshot((snapshot) => {
       for (const { type, doc } of snapshot.docChanges()) {
-        if (isOnCreate && type !== 'added') continue;
+        if (type === 'removed' || (isOnCreate && type === 'modified')) continue;
         const data = isOnCreate ? doc : { before: previousSnapshots.get(doc.id), after: doc };
         previousSnapshots.set(doc.id, doc);
         for (let count = 0; count < deliveryCount; count += 1) runTrigger(name, data);
