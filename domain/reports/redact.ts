@@ -19,11 +19,13 @@ function redactReason({ type, reason }: DrillKind, targets: readonly DrillTarget
 function redactCallers({ report, help_calls }: ReportView): EventReport {
   if (report.type !== 'assistance') return report;
   const callerIds = [report.started_by, ...help_calls.map((call) => call.caller_id)];
+  // A replaced event is ended by the caller of the next one.
+  const isEndedByCaller = report.outcome === 'replaced' || callerIds.includes(report.ended_by);
   return {
     ...report,
     started_by: REDACTED_ID,
     last_alarm_by: REDACTED_ID,
-    ended_by: callerIds.includes(report.ended_by) ? REDACTED_ID : report.ended_by,
+    ended_by: isEndedByCaller ? REDACTED_ID : report.ended_by,
   };
 }
 

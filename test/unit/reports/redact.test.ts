@@ -19,6 +19,11 @@ test.each(['started_by', 'last_alarm_by', 'ended_by'])(
   },
 );
 
+test('a replaced Assistance does not name the next caller, who ended it', () => {
+  const fields = { type: 'assistance', outcome: 'replaced', ended_by: 'principal' };
+  expect(getExportedName(fields, 'ended_by')).toBe('A staff member');
+});
+
 test('an Assistance export names an administrator who ended it', () => {
   expect(getExportedName({ type: 'assistance', ended_by: 'principal' }, 'ended_by')).toBe(
     'Dana Whitfield',
