@@ -2,7 +2,8 @@ import { addReportedEvent } from '../../dev/sample/addPastEvent';
 import { EMPTY_DETAILS } from '../../domain/events/eventDetails';
 import { getLocalDate } from '../../domain/reports/localTime';
 import { getSchoolYear } from '../../domain/reports/schoolYear';
-import { saveTargets } from '../../functions/src/reports/editDrillLog';
+import { saveManualDrill, saveTargets } from '../../functions/src/reports/editDrillLog';
+import { createManualDrillRequest } from '../support/reportFixtures';
 import { expect, services, test } from './support/fixtures';
 import { expectGroupTexts, openDrillLog } from './support/reportSteps';
 
@@ -97,4 +98,23 @@ test('a drill held without the app counts toward a new target at its school only
   await app.press('Back');
   await expect(app.getButton(/^Cedar Ridge/)).toContainText('1 of 2 · 1 due');
   await expect(app.getButton(/^Harbor Point/)).toContainText('0 of 2 · 2 due');
+});
+
+test('a drill held without the app is deleted after a confirmation @report', async ({
+  school,
+  principal,
+  openApp,
+}) => {
+  const request = createManualDrillRequest(school, { local_date: `${LAST_YEAR}-10-06` });
+  await saveManualDrill({ ...services, caller: principal }, request);
+  const app = await openApp(principal);
+  await openDrillLog(app);
+  await app.press('Previous school year');
+
+  await app.press(/^Evacuate Held without the app/);
+  await app.press('Delete this drill');
+  await app.press('Delete');
+
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
+  await expect(app.getButton(/^Evacuate Held without the app/)).toBeHidden();
 });
