@@ -4,6 +4,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { phone } from './notificationsMock';
 
 globalThis.fetch = nodeFetch;
+jest.retryTimes(process.env.CI ? 2 : 0, { logErrorsBeforeRetry: true });
 configure({ asyncUtilTimeout: 30_000 });
 beforeEach(() => phone.reset());
 

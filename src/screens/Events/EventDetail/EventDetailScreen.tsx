@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isAdministrator } from '../../../../domain/accounts/permissions';
@@ -27,6 +27,7 @@ import { useEventScroll } from './useEventScroll';
 
 /** Clears the footer, which rides on top of the keyboard. */
 const KEYBOARD_CLEARANCE = 160;
+const MIN_HEIGHT_FOR_FIXED_SHORTCUTS = 640;
 
 type Props = ScreenProps<'EventDetail'>;
 
@@ -41,6 +42,15 @@ function EventDetail({ event, route }: Props & { event: SafetyEvent }): ReactNod
   const { scrollRef, ...scroll } = useEventScroll(segment, params);
   const wasActivated = event.activated_at !== null;
   const showsConversation = wasActivated && segment === 'conversation';
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomInFooter = height / fontScale >= MIN_HEIGHT_FOR_FIXED_SHORTCUTS;
+  const shortcuts = showsConversation && (
+    <ConversationShortcuts
+      event={event}
+      isAtEnd={scroll.isAtEnd}
+      onScrollToEnd={scroll.followEnd}
+    />
+  );
 
   return (
     <Screen header={<EventHeader event={event} />} eventId={event.id}>
@@ -71,6 +81,7 @@ function EventDetail({ event, route }: Props & { event: SafetyEvent }): ReactNod
             )}
             {wasActivated && !isAdmin && <SectionLabel>Conversation</SectionLabel>}
             {showsConversation && <Conversation event={event} />}
+            {!hasRoomInFooter && shortcuts}
             {wasActivated && segment === 'accountability' && <Accountability event={event} />}
           </View>
         </KeyboardAwareScrollView>
@@ -78,13 +89,7 @@ function EventDetail({ event, route }: Props & { event: SafetyEvent }): ReactNod
       </View>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ScreenFooter>
-          {showsConversation && (
-            <ConversationShortcuts
-              event={event}
-              isAtEnd={scroll.isAtEnd}
-              onScrollToEnd={scroll.followEnd}
-            />
-          )}
+          {hasRoomInFooter && shortcuts}
           {showsConversation && <Composer event={event} onSend={scroll.followEnd} />}
           <AppText variant="caption" tone="secondary" isCentered maxFontSizeMultiplier={1.3}>
             In an emergency, call emergency services.

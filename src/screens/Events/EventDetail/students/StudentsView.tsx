@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import type { SafetyEvent } from '../../../../../domain/events/event';
 import type { StudentState } from '../../../../../domain/rollCalls/studentTally';
-import { sortByName } from '../../../../../domain/text';
+import { formatShare, sortByName } from '../../../../../domain/text';
+import { AppText } from '../../../../components/AppText';
+import { Card } from '../../../../components/Card';
 import { CounterRow } from '../../../../components/CounterRow';
 import { ListSection } from '../../../../components/ListSection';
 import { EmptyState, LoadingState } from '../../../../components/ListStates';
+import { ProgressBar } from '../../../../components/ProgressBar';
 import { useAppSelector } from '../../../../store/hooks';
 import {
   selectEventRollCalls,
@@ -15,7 +18,6 @@ import {
 import { ClassRow } from './ClassRow';
 import { SightingRow } from './SightingRow';
 import { StudentRow } from './StudentRow';
-import { TallyProgress } from './TallyProgress';
 
 export function StudentsView({ event }: { event: SafetyEvent }): ReactNode {
   const tally = useAppSelector((state) => selectStudentTally(state, event));
@@ -33,7 +35,7 @@ export function StudentsView({ event }: { event: SafetyEvent }): ReactNode {
     );
   }
   if (!tally || !rollCalls || !sightings) return <LoadingState />;
-  const { entries } = tally;
+  const { entries, accountedCount, totalCount } = tally;
 
   const renderStudents = (title: string, state: StudentState): ReactNode => (
     <ListSection
@@ -64,7 +66,12 @@ export function StudentsView({ event }: { event: SafetyEvent }): ReactNode {
 
   return (
     <>
-      <TallyProgress tally={tally} />
+      <Card>
+        <AppText variant="title" isCentered>
+          {formatShare(accountedCount, totalCount)} accounted for
+        </AppText>
+        <ProgressBar value={accountedCount} max={totalCount} tone="safe" />
+      </Card>
       <CounterRow
         counters={[
           { label: 'Missing', tone: 'danger', count: entries.missing.length },
