@@ -15,7 +15,7 @@ function watchNetwork(dispatch: AppDispatch): Unsubscribe {
   // The reachability probe goes to a Google host that a school's filter may block.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   let previous: NetInfoState | undefined;
-  const stopListener = NetInfo.addEventListener((state) => {
+  return NetInfo.addEventListener((state) => {
     const hasNetwork = state.isConnected !== false;
     // Moving from Wi-Fi to mobile data kills open connections, just as an outage does.
     const isNewConnection =
@@ -24,15 +24,6 @@ function watchNetwork(dispatch: AppDispatch): Unsubscribe {
     dispatch(networkChanged(hasNetwork));
     if (hasNetwork && isNewConnection) dispatch(reconnect());
   });
-  if (Platform.OS !== 'web') return stopListener;
-
-  // In Chromium, NetInfo misses the return of the network on a page that was loaded offline.
-  const refreshState = (): void => void NetInfo.refresh();
-  window.addEventListener('online', refreshState);
-  return () => {
-    stopListener();
-    window.removeEventListener('online', refreshState);
-  };
 }
 
 /** Reports network and foreground changes to the store. */

@@ -258,7 +258,12 @@ test('a submission after the end is marked late @roll-call', async ({
   const { event } = await addOpenRollCall(district, school, teacher, 3);
   await db
     .createBatch()
-    .update(eventsCollection, event.id, { state: 'ended', ended_at: Date.now() })
+    .update(eventsCollection, event.id, {
+      state: 'ended',
+      ended_at: Date.now(),
+      ended_by: teacher.id,
+      outcome: 'resolved',
+    })
     .commit();
   const maya = await openApp(teacher);
   await openForm(maya);

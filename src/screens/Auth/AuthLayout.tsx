@@ -27,7 +27,7 @@ export function AuthLayout({ children }: PropsWithChildren): ReactNode {
       <ScrollView contentContainerStyle={[styles.content, padding]}>
         <View style={styles.brand}>
           <Logo size={104} />
-          <AppText role="heading" variant="display">
+          <AppText role="heading" variant="display" maxFontSizeMultiplier={1.5}>
             Musterbell
           </AppText>
           <AppText isCentered>Raise the alarm. Account for everyone.</AppText>

@@ -9,6 +9,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAppSelector } from '../../store/hooks';
 import { selectAssignedRollCalls, selectOwnRollCalls } from '../../store/slices/rollCallsSlice';
 import { RollCallRow } from './RollCallRow';
+import { StartRollCallMenu } from './StartRollCallMenu';
 
 function renderRow(rollCall: RollCall): ReactNode {
   return <RollCallRow key={rollCall.id} rollCall={rollCall} />;
@@ -22,6 +23,7 @@ export function RollCallsScreen(): ReactNode {
   return (
     <Screen header={<ScreenHeader title="Roll Calls" subtitle="Assigned to you" />}>
       <ScreenScroll>
+        <StartRollCallMenu />
         <ListSection title="Open" items={open} renderItem={renderRow} />
         <ListSection title="Submitted" items={submitted} renderItem={renderRow} />
         {isLoading && <LoadingState />}

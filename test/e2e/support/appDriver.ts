@@ -32,7 +32,11 @@ export class AppDriver {
     await context.exposeFunction('recordSound', (name) => app.sounds.push(name));
     await context.exposeFunction('recordVibration', () => (app.vibrationCount += 1));
     await context.addInitScript(`(${recordSoundsAndVibrations})()`);
-    context.on('weberror', (webError) => app.pageErrors.push(webError.error().message));
+    context.on('weberror', (webError) => {
+      const { message } = webError.error();
+      // expo-audio leaves this rejection unhandled when one sound replaces another that is loading.
+      if (!message.startsWith('The play() request was interrupted')) app.pageErrors.push(message);
+    });
     await app.launch();
     return app;
   }
@@ -54,6 +58,8 @@ export class AppDriver {
       const { pathname } = new URL(route.request().url());
       return route.fulfill({ path: `dev/app/dist${pathname === '/' ? '/index.html' : pathname}` });
     });
+    // Chromium treats a page served this way as public, and would keep it from loopback afterwards.
+    await this.context.grantPermissions(['local-network-access']);
     await this.context.setOffline(true);
   }
 

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isAdministrator } from '../../../../domain/accounts/permissions';
@@ -10,6 +10,7 @@ import { Screen, SCREEN_CONTENT, ScreenFooter } from '../../../components/layout
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useAccount } from '../../../hooks/useAccount';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { Accountability } from './accountability/Accountability';
 import { EventControls } from './controls/EventControls';
@@ -27,7 +28,6 @@ import { useEventScroll } from './useEventScroll';
 
 /** Clears the footer, which rides on top of the keyboard. */
 const KEYBOARD_CLEARANCE = 160;
-const MIN_HEIGHT_FOR_FIXED_SHORTCUTS = 640;
 
 type Props = ScreenProps<'EventDetail'>;
 
@@ -42,8 +42,7 @@ function EventDetail({ event, route }: Props & { event: SafetyEvent }): ReactNod
   const { scrollRef, ...scroll } = useEventScroll(segment, params);
   const wasActivated = event.activated_at !== null;
   const showsConversation = wasActivated && segment === 'conversation';
-  const { height, fontScale } = useWindowDimensions();
-  const hasRoomInFooter = height / fontScale >= MIN_HEIGHT_FOR_FIXED_SHORTCUTS;
+  const isShortScreen = useIsShortScreen();
   const shortcuts = showsConversation && (
     <ConversationShortcuts
       event={event}
@@ -81,7 +80,7 @@ function EventDetail({ event, route }: Props & { event: SafetyEvent }): ReactNod
             )}
             {wasActivated && !isAdmin && <SectionLabel>Conversation</SectionLabel>}
             {showsConversation && <Conversation event={event} />}
-            {!hasRoomInFooter && shortcuts}
+            {isShortScreen && shortcuts}
             {wasActivated && segment === 'accountability' && <Accountability event={event} />}
           </View>
         </KeyboardAwareScrollView>
@@ -89,7 +88,7 @@ function EventDetail({ event, route }: Props & { event: SafetyEvent }): ReactNod
       </View>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ScreenFooter>
-          {hasRoomInFooter && shortcuts}
+          {!isShortScreen && shortcuts}
           {showsConversation && <Composer event={event} onSend={scroll.followEnd} />}
           <AppText variant="caption" tone="secondary" isCentered maxFontSizeMultiplier={1.3}>
             In an emergency, call emergency services.

@@ -8,6 +8,7 @@ import { ScreenFooter, ScreenScroll } from '../../../components/layout/Screen';
 import { EmptyState } from '../../../components/ListStates';
 import { ReportStudentButton } from '../../../components/ReportStudentButton';
 import { CONTENT_COLUMN } from '../../../config/layout';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
   markStudents,
@@ -25,6 +26,8 @@ export function OpenRollCall({ rollCall }: { rollCall: RollCall }): ReactNode {
     (state) => selectQueuedSubmission(state, rollCall)?.refusal === null,
   );
   const { roster } = rollCall;
+  const isShortScreen = useIsShortScreen();
+  const counters = <MarkCounters roster={roster} marks={marks} />;
   const namesakeIds = findNamesakeIds(roster);
   const markStudent = useCallback(
     (studentId: string, studentMark: StudentMark) =>
@@ -34,10 +37,9 @@ export function OpenRollCall({ rollCall }: { rollCall: RollCall }): ReactNode {
 
   return (
     <>
-      <View style={[CONTENT_COLUMN, styles.counters]}>
-        <MarkCounters roster={roster} marks={marks} />
-      </View>
+      {!isShortScreen && <View style={[CONTENT_COLUMN, styles.counters]}>{counters}</View>}
       <ScreenScroll>
+        {isShortScreen && counters}
         <AppText variant="caption" tone="secondary">
           Absent: not at school today. Missing: expected here, but not seen. Mark the exceptions
           first.

@@ -63,7 +63,7 @@ export function AssignmentRow({ event, assignment, onEdit }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 8 },
-  checkbox: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: 8 },
+  checkbox: { flexGrow: 1, flexBasis: '60%', flexDirection: 'row', alignItems: 'center', gap: 10 },
   text: { flex: 1 },
 });

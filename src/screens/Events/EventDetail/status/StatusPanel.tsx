@@ -37,7 +37,7 @@ export function StatusPanel({ event }: { event: SafetyEvent }): ReactNode {
       </ButtonRow>
       <OwnStatus event={event} />
       <OwnHelpCall event={event} />
-      <View>
+      <View style={styles.fields}>
         <TextField
           label="Note (optional)"
           isLabelHidden
@@ -62,6 +62,7 @@ export function StatusPanel({ event }: { event: SafetyEvent }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  fields: { gap: 4 },
   button: {
     flexDirection: 'column',
     gap: 2,
