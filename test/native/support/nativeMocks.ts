@@ -8,6 +8,11 @@ jest.retryTimes(process.env.CI ? 2 : 0, { logErrorsBeforeRetry: true });
 configure({ asyncUtilTimeout: 30_000 });
 beforeEach(() => phone.reset());
 
+// Listeners and timers update the app in real time, outside any act() scope.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
