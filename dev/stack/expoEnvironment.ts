@@ -4,4 +4,6 @@ export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
+  // Makes --localhost listen on 127.0.0.1, the second origin that the README offers.
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first`,
 };
