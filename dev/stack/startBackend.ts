@@ -7,10 +7,13 @@ import { startEmulators } from './emulators';
 import { startHttpServer, type Stop } from './httpServer';
 import { assertPortsFree, assertProgramsInstalled } from './prerequisites';
 
+/** Warnings, errors and their stacks, except the notice that the host's Node is not the deployed one. */
+const PROBLEM_PATTERN =
+  /^⚠ +(functions(?!: Your requested)|firestore)|^\s+at |"severity":"(WARNING|ERROR)"/;
+
 function printProblems(output: string): void {
   for (const line of stripVTControlCharacters(output).split('\n')) {
-    if (/^⚠ +(functions|firestore)|^\s+at |"severity":"(WARNING|ERROR)"/.test(line))
-      console.warn(line);
+    if (PROBLEM_PATTERN.test(line)) console.warn(line);
   }
 }
 

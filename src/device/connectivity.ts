@@ -2,7 +2,11 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import type { Unsubscribe } from '../services';
 import { showPushedAlarms } from '../store/alerts/showPushedAlarms';
-import { networkChanged, reconnect, setForegroundState } from '../store/slices/connectionSlice';
+import {
+  networkChanged,
+  reconnectToServer,
+  setForegroundState,
+} from '../store/slices/connectionSlice';
 import type { AppDispatch } from '../store/types';
 import { readDeliveredPushes } from './push/deliveredPushes';
 
@@ -22,7 +26,7 @@ function watchNetwork(dispatch: AppDispatch): Unsubscribe {
       previous && (previous.isConnected === false || previous.type !== state.type);
     previous = state;
     dispatch(networkChanged(hasNetwork));
-    if (hasNetwork && isNewConnection) dispatch(reconnect());
+    if (hasNetwork && isNewConnection) dispatch(reconnectToServer());
   });
 }
 
@@ -37,7 +41,7 @@ export function watchConnectivity(dispatch: AppDispatch): Unsubscribe {
     void NetInfo.refresh();
     void readDeliveredPushes().then((payloads) => {
       dispatch(showPushedAlarms(payloads));
-      dispatch(reconnect());
+      dispatch(reconnectToServer());
     });
   });
 

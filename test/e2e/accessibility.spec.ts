@@ -1,10 +1,10 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { actionSettingsCollection } from '../../domain/actions/actionSetting';
 import { TEXT_LIMITS } from '../../domain/fields';
-import { tourDistrictScreens } from './support/districtTour';
 import { getOwnStatus } from './support/eventActions';
 import { db, expect, test } from './support/fixtures';
-import { tourSchoolScreens } from './support/schoolTour';
+import { visitDistrictScreens } from './support/visitDistrictScreens';
+import { visitSchoolScreens } from './support/visitSchoolScreens';
 
 /** Doubles all text, as a phone's largest text setting does. Icons and the counter keep their size. */
 const LARGE_TEXT_CSS = '[dir="auto"]:not([aria-hidden], [role="timer"] *) { zoom: 2; }';
@@ -71,7 +71,7 @@ for (const colorScheme of ['light', 'dark']) {
     test.slow();
     const app = await launchApp({ colorScheme });
 
-    await tourSchoolScreens({
+    await visitSchoolScreens({
       app,
       district,
       school,
@@ -93,7 +93,7 @@ for (const colorScheme of ['light', 'dark']) {
     test.slow();
     const app = await launchApp({ colorScheme });
 
-    await tourDistrictScreens({
+    await visitDistrictScreens({
       app,
       district,
       school,

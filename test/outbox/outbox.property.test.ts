@@ -2,7 +2,7 @@ import { delay } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { eventsCollection } from '../../domain/events/event';
-import { reconnect } from '../../src/store/slices/connectionSlice';
+import { reconnectToServer } from '../../src/store/slices/connectionSlice';
 import { queueMessage } from '../../src/store/slices/messagesSlice';
 import { LINK_MODES } from '../support/simulation/faultyLink';
 import {
@@ -57,7 +57,7 @@ test(
           await delay(delayMs);
         }
         phone.setLinkMode('up');
-        phone.store.dispatch(reconnect());
+        phone.store.dispatch(reconnectToServer());
         await phone.waitUntilOutboxSettles();
 
         expect(phone.state.outbox.items).toEqual([]);

@@ -6,7 +6,7 @@ import { EMPTY_DETAILS } from '../../domain/events/eventDetails';
 import { rollCallsCallable } from '../../domain/rollCalls/rollCallsCallable';
 import { pendingNotificationsCollection } from '../../functions/src/notifications/pendingNotification';
 import { callFunction } from '../../src/api/callFunction';
-import { reconnect } from '../../src/store/slices/connectionSlice';
+import { reconnectToServer } from '../../src/store/slices/connectionSlice';
 import { selectActiveRealEvent } from '../../src/store/slices/eventsSlice';
 import { selectOpenRollCalls } from '../../src/store/slices/rollCallsSlice';
 import { runStart } from '../../src/store/start/runStart';
@@ -112,7 +112,7 @@ export async function runScenario(devServices, size, seed: string) {
     ),
   );
   // Everyone picks up their phone, which brings the app to the foreground.
-  for (const { store } of mainPhones) store.dispatch(reconnect());
+  for (const { store } of mainPhones) store.dispatch(reconnectToServer());
   const selectLockdown = (phone) =>
     selectActiveRealEvent(phone.state, mainSchool.school.id, 'lockdown');
   await waitUntil(
@@ -152,7 +152,7 @@ export async function runScenario(devServices, size, seed: string) {
         size,
       );
       phone.setLinkMode('up');
-      phone.store.dispatch(reconnect());
+      phone.store.dispatch(reconnectToServer());
       await phone.waitUntilOutboxSettles(TIMEOUT_MS);
       return entered;
     }),

@@ -4,7 +4,7 @@ import type { PushPayload } from '../../../domain/push/pushGateway';
 import { listenToNotificationTaps } from '../../device/push/notificationTaps';
 import { showPushedAlarms } from '../../store/alerts/showPushedAlarms';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { reconnect } from '../../store/slices/connectionSlice';
+import { reconnectToServer } from '../../store/slices/connectionSlice';
 import type { EventSegment, ScreenProps } from './routes';
 
 const SEGMENTS: Partial<Record<PushPayload['kind'], EventSegment>> = {
@@ -24,7 +24,7 @@ export function useNotificationTaps(): void {
     return listenToNotificationTaps((payload) => {
       const { kind, eventId } = payload;
       dispatch(showPushedAlarms([payload]));
-      dispatch(reconnect());
+      dispatch(reconnectToServer());
       if (kind === 'roll_call') navigation.popTo('Home', { screen: 'RollCalls' });
       else if (eventId) navigation.navigate('EventDetail', { eventId, segment: SEGMENTS[kind] });
     });

@@ -1,7 +1,7 @@
 import { noop, retry } from 'es-toolkit';
 import type { Account } from '../../../domain/accounts/account';
 import { soundAlert } from '../slices/alertsSlice';
-import { reconnect } from '../slices/connectionSlice';
+import { reconnectToServer } from '../slices/connectionSlice';
 import type { Listener, RootState } from '../types';
 import { showPushedAlarms } from './showPushedAlarms';
 
@@ -14,7 +14,7 @@ export function createPushListeners(account: Account, { connection }: RootState)
       start: (dispatch, _getState, { push }) =>
         push.onReceive((payload) => {
           // An alarm that the listeners have not delivered suggests that their connection is dead.
-          if (dispatch(showPushedAlarms([payload]))) dispatch(reconnect());
+          if (dispatch(showPushedAlarms([payload]))) dispatch(reconnectToServer());
           dispatch(soundAlert(payload));
         }),
     },

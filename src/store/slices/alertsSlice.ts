@@ -3,7 +3,7 @@ import type { PushPayload } from '../../../domain/push/pushGateway';
 import type { AppThunk } from '../types';
 import { selectIsQuiet } from './eventsSlice';
 
-const MAX_SOUNDED_ID_COUNT = 200;
+const MAX_ID_COUNT = 200;
 
 interface AlertsState {
   /** The notification ids that have been sounded, or deliberately kept silent. */
@@ -19,10 +19,10 @@ export const alertsSlice = createSlice({
   initialState,
   reducers: {
     alertSounded(state, { payload }: PayloadAction<string>) {
-      state.soundedIds = [...state.soundedIds, payload].slice(-MAX_SOUNDED_ID_COUNT);
+      state.soundedIds = [...state.soundedIds, payload].slice(-MAX_ID_COUNT);
     },
     eventSeen(state, { payload }: PayloadAction<string>) {
-      state.seenEventIds = [...state.seenEventIds, payload].slice(-MAX_SOUNDED_ID_COUNT);
+      state.seenEventIds = [...state.seenEventIds, payload].slice(-MAX_ID_COUNT);
     },
   },
 });

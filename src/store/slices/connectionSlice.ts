@@ -67,7 +67,7 @@ export function checkSession(): AppThunk<Promise<void>> {
 }
 
 /** Reloads every listener and resends the outbox without waiting for any backoff. */
-export function reconnect(): AppThunk {
+export function reconnectToServer(): AppThunk {
   return (dispatch, getState, { backend }) => {
     if (getState().session.account === null) return;
     dispatch(reconnectStarted());

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { MemoryPushChannel } from '../../../dev/standIns/memoryPush';
 import {
   networkChanged,
-  reconnect,
+  reconnectToServer,
   setForegroundState,
 } from '../../../src/store/slices/connectionSlice';
 import { accountReceived } from '../../../src/store/slices/sessionSlice';
@@ -54,7 +54,7 @@ export class SimulatedPhone {
     this.link.setMode(mode);
     const hadNetwork = this.state.connection.hasNetwork;
     this.store.dispatch(networkChanged(mode !== 'dropped'));
-    if (mode !== 'dropped' && !hadNetwork) this.store.dispatch(reconnect());
+    if (mode !== 'dropped' && !hadNetwork) this.store.dispatch(reconnectToServer());
   }
 
   async restartApp() {

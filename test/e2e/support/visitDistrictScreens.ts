@@ -30,7 +30,7 @@ async function visitRows(app, rows, inspect) {
 }
 
 /** Takes a district administrator through each screen of theirs, and calls `inspect` with its name. */
-export async function tourDistrictScreens({ app, district, school, teacher, director, inspect }) {
+export async function visitDistrictScreens({ app, district, school, teacher, director, inspect }) {
   await district.addSchool({ name: 'Harbor Point Middle School' });
   await district.addAccounts(school, [
     { is_responder: true },

@@ -3,7 +3,7 @@ import { addMessages, addRollCall, addStatuses } from '../../support/eventData';
 import { createOverrides } from '../../support/testSchool';
 import { markRestPresent, markStudent, sendMessage } from './eventActions';
 
-async function tourSignIn({ app, district, inspect }) {
+async function visitSignIn({ app, district, inspect }) {
   await expect(app.getButton('Continue with Google')).toBeVisible();
   await inspect('Sign-in');
   await app.submitSignIn((await district.addAccount(null)).email);
@@ -14,7 +14,7 @@ async function tourSignIn({ app, district, inspect }) {
   await app.pressInDialog('Sign out');
 }
 
-async function tourStart({ app, inspect }) {
+async function visitStart({ app, inspect }) {
   for (const tab of ['Events', 'Roll Calls', 'Profile', 'Actions']) {
     await app.openTab(tab);
     await inspect(tab);
@@ -23,7 +23,7 @@ async function tourStart({ app, inspect }) {
   await app.select('Drill');
   await app.select('Fire');
   await inspect('Confirm Action');
-  // The server never gets this start, so the tour has as long as it needs on the countdown.
+  // The server never gets this start, so `inspect` has as long as it needs on the countdown.
   await app.context.route('**/musterbell-alarm', (route) => route.abort());
   await app.press('Start');
   await inspect('Countdown');
@@ -32,7 +32,7 @@ async function tourStart({ app, inspect }) {
   await app.press('Cancel');
 }
 
-async function tourRollCall({ app, district, school, principal, inspect }, event, teacher) {
+async function visitRollCall({ app, district, school, principal, inspect }, event, teacher) {
   const ownClass = await district.addClass(school, {
     homeroom_staff_id: principal.id,
     room: 'Room 12',
@@ -78,8 +78,8 @@ async function tourRollCall({ app, district, school, principal, inspect }, event
   await inspect('Students');
 }
 
-async function tourEvent(tour) {
-  const { app, district, school, inspect } = tour;
+async function visitEvent(context) {
+  const { app, district, school, inspect } = context;
   const [teacher, ...colleagues] = await district.addAccounts(school, createOverrides(4));
   const event = await district.addEvent(teacher, { type: 'evacuate' });
   await addStatuses(district, event, [teacher], {
@@ -102,7 +102,7 @@ async function tourEvent(tour) {
   await app.select('Accountability');
   await app.getGroup(colleagues[0].display_name).scrollIntoViewIfNeeded();
   await inspect('Accountability');
-  await tourRollCall(tour, event, teacher);
+  await visitRollCall(context, event, teacher);
   await app.press('End Event');
   await inspect('End Event');
   await app.pressInDialog('End Event');
@@ -115,10 +115,10 @@ async function tourEvent(tour) {
   await inspect('Quiet screen');
 }
 
-/** Takes a school administrator through each screen, and calls `tour.inspect` with its name. */
-export async function tourSchoolScreens(tour) {
-  await tourSignIn(tour);
-  await tour.app.signIn(tour.principal.email);
-  await tourStart(tour);
-  await tourEvent(tour);
+/** Takes a school administrator through each screen, and calls `context.inspect` with its name. */
+export async function visitSchoolScreens(context) {
+  await visitSignIn(context);
+  await context.app.signIn(context.principal.email);
+  await visitStart(context);
+  await visitEvent(context);
 }
