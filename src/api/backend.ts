@@ -11,7 +11,7 @@ import type { FirebaseSettings } from '../config/settings';
 export interface Backend {
   auth: Auth;
   firestore: Firestore;
-  /** For the outbox. In the full SDK, one hung commit blocks every listener and every later write. */
+  /** For single requests. In the full SDK, one hung commit blocks every listener and later write. */
   liteFirestore: LiteFirestore;
   functions: Functions;
   /** Called when the server refuses a request because the account is revoked. */

@@ -2,7 +2,6 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
 import type { Collection, Identified } from '../../../domain/collection';
 import { normalizeForSearch } from '../../../domain/text';
-import { buildQuery } from '../../api/documents';
 import { fetchSearchPage, type PrefixRange } from '../../api/prefixSearch';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useServices } from '../../hooks/useServices';
@@ -33,14 +32,13 @@ export function useNameSearch<Doc extends Identified>(
 ): ListSource<Doc> {
   const { backend } = useServices();
   const text = useDebouncedValue(searchText.trim(), DEBOUNCE_MS);
-  const firstRanges = (text ? fields : fields.slice(0, 1)).map((field): PrefixRange<Doc> => ({
+  const firstRanges = (text ? fields : fields.slice(0, 1)).map((field): PrefixRange => ({
     field,
     prefix: PREFIX_BUILDERS[field](text),
   }));
   const search = useInfiniteQuery({
     queryKey: [DISTRICT_QUERY_KEY, 'search', collection.name, filters, firstRanges],
-    queryFn: ({ pageParam }) =>
-      fetchSearchPage(buildQuery(backend, collection, filters), pageParam),
+    queryFn: ({ pageParam }) => fetchSearchPage(backend, collection, filters, pageParam),
     initialPageParam: firstRanges,
     getNextPageParam: ({ nextRanges }) => (nextRanges.length > 0 ? nextRanges : undefined),
     placeholderData: keepPreviousData,
