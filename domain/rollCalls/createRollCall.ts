@@ -1,14 +1,14 @@
 import type { SafetyEvent } from '../events/event';
-import type { ClassGroup, Student } from '../schools/roster';
+import type { ClassGroup } from '../schools/roster';
 import { getRollCallId, type RollCall } from './rollCall';
-import { buildRoster } from './rosterStudent';
+import { buildRoster, type ClassMember } from './rosterStudent';
 
 type Assignment = Pick<RollCall, 'assigned_to' | 'assigned_by' | 'assigned_at' | 'assignment_id'>;
 
 export function createRollCall(
   event: SafetyEvent,
   classGroup: ClassGroup,
-  activeStudents: readonly Student[],
+  activeStudents: readonly ClassMember[],
   assignment: Assignment,
 ): RollCall {
   return {

@@ -1,7 +1,7 @@
-import { countBy, sortBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit';
 import { z } from 'zod';
-import { DERIVED_ID_PREFIX, formatStudentName, type Student } from '../schools/roster';
-import { joinDetails, normalizeForSearch } from '../text';
+import { DERIVED_ID_PREFIX, formatStudentName } from '../schools/roster';
+import { joinDetails, normalizeForSearch, sortByName } from '../text';
 
 export const rosterStudentSchema = z.object({
   id: z.string(),
@@ -12,20 +12,29 @@ export const rosterStudentSchema = z.object({
 });
 export type RosterStudent = z.infer<typeof rosterStudentSchema>;
 
+export const classMemberSchema = rosterStudentSchema.extend({ class_ids: z.array(z.string()) });
+export type ClassMember = z.infer<typeof classMemberSchema>;
+
 export function toRosterStudent({
   id,
   first_name,
   last_name,
   grade,
   source_id,
-}: Student): RosterStudent {
+}: ClassMember): RosterStudent {
   return { id, first_name, last_name, grade, source_id };
 }
 
 /** The members of class `classId` among `activeStudents`, by last name. */
-export function buildRoster(activeStudents: readonly Student[], classId: string): RosterStudent[] {
+export function buildRoster(
+  activeStudents: readonly ClassMember[],
+  classId: string,
+): RosterStudent[] {
   const members = activeStudents.filter((student) => student.class_ids.includes(classId));
-  return sortBy(members, ['last_first_key', 'id']).map(toRosterStudent);
+  return sortByName(
+    members,
+    ({ id, first_name, last_name }) => `${last_name} ${first_name} ${id}`,
+  ).map(toRosterStudent);
 }
 
 export function formatGrade(grade: string | null): string {
