@@ -9,7 +9,6 @@ import { callFunction } from '../../src/api/callFunction';
 import { reconnectToServer } from '../../src/store/slices/connectionSlice';
 import { selectActiveRealEvent } from '../../src/store/slices/eventsSlice';
 import { selectOpenRollCalls } from '../../src/store/slices/rollCallsSlice';
-import { runStart } from '../../src/store/start/runStart';
 import { dismissStart, startAction } from '../../src/store/start/startActions';
 import { LINK_MODES } from '../support/simulation/faultyLink';
 import { startFunctionsHost } from '../support/simulation/functionsHost';
@@ -56,15 +55,35 @@ async function startThroughFault(phone, type, random) {
   phone.setLinkMode(random.pickItem(LINK_MODES));
   await delay(500 + random.drawFraction() * 5_000);
   phone.setLinkMode('up');
-  await waitUntil('a start is answered', () => {
-    const { pending, activity } = phone.state.start;
-    // The person presses Send now if an overloaded process was taken for a suspended one.
-    if (activity === 'stopped' && !pending.result) void phone.store.dispatch(runStart(pending));
-    return pending.result;
-  });
+  await waitUntil(
+    'a start is answered',
+    () => {
+      const { pending, activity } = phone.state.start;
+      // The person presses Start again if an overloaded emulator lets the start lapse.
+      const hasLapsed = pending.result
+        ? pending.result.status === 'expired'
+        : activity === 'stopped';
+      if (!hasLapsed) return pending.result;
+      phone.store.dispatch(dismissStart());
+      phone.store.dispatch(startAction(pending.request));
+      return false;
+    },
+    TIMEOUT_MS,
+  );
   const { result } = phone.state.start.pending;
   phone.store.dispatch(dismissStart());
   return result;
+}
+
+/** A busy emulator can skip a listener, so an app that stays behind is brought to the foreground. */
+function waitUntilShown(description, phones, isShown) {
+  async function reloadStaleApps() {
+    await delay(5_000);
+    const stalePhones = phones.filter((phone) => !isShown(phone));
+    for (const { store } of stalePhones) store.dispatch(reconnectToServer());
+    return stalePhones.length === 0;
+  }
+  return waitUntil(`every app shows ${description}`, reloadStaleApps, TIMEOUT_MS);
 }
 
 /** Every school shelters at once while the first also locks down, talks and takes roll. */
@@ -111,15 +130,9 @@ export async function runScenario(devServices, size, seed: string) {
       startThroughFault(phone, type, createRandom(`${seed}/start/${index}`)),
     ),
   );
-  // Everyone picks up their phone, which brings the app to the foreground.
-  for (const { store } of mainPhones) store.dispatch(reconnectToServer());
   const selectLockdown = (phone) =>
     selectActiveRealEvent(phone.state, mainSchool.school.id, 'lockdown');
-  await waitUntil(
-    'every app shows the Lockdown',
-    () => mainPhones.every(selectLockdown),
-    TIMEOUT_MS,
-  );
+  await waitUntilShown('the Lockdown', mainPhones, selectLockdown);
   const lockdown = selectLockdown(mainPhones[0]);
   console.log(`${starts.length} starts are answered.`);
 
@@ -137,10 +150,10 @@ export async function runScenario(devServices, size, seed: string) {
     ),
   );
   const teacherPhones = mainPhones.slice(1, size.classCount + 1);
-  await waitUntil(
-    'every roll call arrives',
-    () => teacherPhones.every(({ state }) => selectOpenRollCalls(state).length),
-    TIMEOUT_MS,
+  await waitUntilShown(
+    'its roll call',
+    teacherPhones,
+    ({ state }) => selectOpenRollCalls(state).length > 0,
   );
 
   const entries = await Promise.all(

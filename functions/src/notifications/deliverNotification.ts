@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import { eventsCollection, type SafetyEvent } from '../../../domain/events/event';
 import { planPushes } from '../../../domain/notifications/pushPlan';
@@ -10,6 +11,8 @@ import {
   type PendingNotification,
 } from './pendingNotification';
 import { recordResults } from './recordResults';
+
+const LEASE_RENEWAL_INTERVAL_MS = LEASE_MS / 3;
 
 async function sendToUnsettledDevices(
   push: PushSender,
@@ -48,15 +51,21 @@ function hasMissedTeam(
   );
 }
 
-/** Returns a function that stops the renewal. */
-function startLeaseRenewal({ db, getTime }: ServerServices, id: string): () => void {
-  const timer = setInterval(() => {
-    db.createBatch()
+/** One renewal at a time, so that a slow database does not get a queue of them on one document. */
+async function renewLease(
+  { db, getTime }: ServerServices,
+  id: string,
+  signal: AbortSignal,
+): Promise<void> {
+  await delay(LEASE_RENEWAL_INTERVAL_MS);
+  while (!signal.aborted) {
+    await db
+      .createBatch()
       .update(pendingNotificationsCollection, id, { lease_expires_at: getTime() + LEASE_MS })
       .commit()
       .catch((error: unknown) => logger.warn(`Lease renewal failed for ${id}.`, error));
-  }, LEASE_MS / 3);
-  return () => clearInterval(timer);
+    await delay(LEASE_RENEWAL_INTERVAL_MS);
+  }
 }
 
 /**
@@ -68,7 +77,8 @@ export async function deliverNotification(
   pending: PendingNotification,
   event: SafetyEvent,
 ): Promise<void> {
-  const stopLeaseRenewal = startLeaseRenewal(services, pending.id);
+  const leaseRenewal = new AbortController();
+  void renewLease(services, pending.id, leaseRenewal.signal);
   try {
     const audience = await loadAudience(services.db, event);
     const results = await sendToUnsettledDevices(services.push, pending, event, audience);
@@ -83,11 +93,11 @@ export async function deliverNotification(
         ...(await sendToUnsettledDevices(services.push, remaining, widenedEvent, audience)),
       );
     }
-    stopLeaseRenewal();
+    leaseRenewal.abort();
     await recordResults(services, pending, audience.devices, results);
   } catch (error) {
     logger.error(`Delivery failed for ${pending.id}.`, error);
   } finally {
-    stopLeaseRenewal();
+    leaseRenewal.abort();
   }
 }

@@ -35,7 +35,10 @@ export const startSlice = createSlice({
     },
     startUpdated(state, { payload }: PayloadAction<Partial<PendingStart> & { eventId: string }>) {
       const { eventId, ...changes } = payload;
-      if (state.pending?.request.event_id === eventId) Object.assign(state.pending, changes);
+      if (state.pending?.request.event_id !== eventId) return;
+      Object.assign(state.pending, changes);
+      // These answers keep the screen open, where the person may start again.
+      if (changes.refusal || changes.result?.status === 'expired') state.activity = 'stopped';
     },
     activityChanged(state, { payload }: PayloadAction<StartState['activity']>) {
       state.activity = payload;
