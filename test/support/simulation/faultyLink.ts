@@ -18,7 +18,6 @@ export class FaultyLink {
   private mode = 'up';
   private readonly modeChanges = new EventEmitter().setMaxListeners(0);
   private readonly listenStreams = new Set<http2.ServerHttp2Stream>();
-  private readonly emulatorSession = http2.connect(getUrl(ports.firestore)).on('error', noop);
   private readonly grpcProxy = http2
     .createServer()
     .on('stream', (stream, headers) => this.proxyListenStream(stream, headers));
@@ -46,7 +45,6 @@ export class FaultyLink {
 
   close() {
     this.setMode('dropped');
-    this.emulatorSession.close();
     this.grpcProxy.close();
     this.httpProxy.close();
   }
@@ -67,7 +65,12 @@ export class FaultyLink {
     if (stream.destroyed || stream.closed) return;
     if (mode === 'dropped') return stream.respond(UNAVAILABLE, { endStream: true });
 
-    const upstream = this.emulatorSession.request(headers).on('error', noop);
+    const session = http2.connect(getUrl(ports.firestore)).on('error', noop);
+    const upstream = session.request(headers).on('error', noop);
+    upstream.on('close', () => {
+      session.close();
+      stream.destroy(new Error('The emulator closed the stream.'));
+    });
     this.listenStreams.add(stream);
     stream.respond({ ':status': 200, 'content-type': 'application/grpc' });
     stream.pipe(upstream).pipe(stream);
