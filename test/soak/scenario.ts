@@ -98,43 +98,48 @@ export async function runScenario(devServices, size, seed: string) {
       seedSchool(district, index, index === 0 ? size.staffCount : SMALL_SCHOOL_STAFF_COUNT),
     ),
   );
-  const [mainSchool, ...otherSchools] = schools;
+  const [mainSchool] = schools;
   const assignments = await seedClasses(district, mainSchool, size);
 
-  const phones = [];
-  for (const account of [
-    ...mainSchool.staff,
-    ...otherSchools.flatMap(({ staff }) => staff.slice(1, 3)),
-  ]) {
-    const phone = await SimulatedPhone.create(
-      services.auth,
-      host,
-      account,
-      CLOCK_SKEWS_MS[phones.length % 3],
-    );
-    await waitUntil('an app has loaded', () => phone.state.recentEvents.lists.ended);
-    phones.push(phone);
+  const phones = new Map();
+  /** Opens the apps of `accounts` that are not open yet. */
+  async function openApps(accounts) {
+    for (const account of accounts.filter((candidate) => !phones.has(candidate))) {
+      const phone = await SimulatedPhone.create(
+        services.auth,
+        host,
+        account,
+        CLOCK_SKEWS_MS[phones.size % 3],
+      );
+      await waitUntil('an app has loaded', () => phone.state.recentEvents.lists.ended);
+      phones.set(account, phone);
+    }
+    return accounts.map((account) => phones.get(account));
   }
-  const mainPhones = phones.slice(0, size.staffCount);
-  console.log(`${phones.length} apps are open.`);
+
+  const shelterPhones = await openApps(schools.flatMap(({ staff }) => staff.slice(1, 3)));
+  const lockdownPhones = await openApps(mainSchool.staff.slice(3, 6));
 
   const starts = [
-    ...[...mainPhones.slice(1, 3), ...phones.slice(size.staffCount)].map((phone) => ({
+    ...shelterPhones.map((phone) => ({
       phone,
       type: 'shelter',
     })),
-    ...mainPhones.slice(3, 6).map((phone) => ({ phone, type: 'lockdown' })),
+    ...lockdownPhones.map((phone) => ({ phone, type: 'lockdown' })),
   ];
   const startResults = await Promise.all(
     starts.map(({ phone, type }, index) =>
       startThroughFault(phone, type, createRandom(`${seed}/start/${index}`)),
     ),
   );
+  console.log(`${starts.length} starts are answered.`);
+
+  const mainPhones = await openApps(mainSchool.staff);
   const selectLockdown = (phone) =>
     selectActiveRealEvent(phone.state, mainSchool.school.id, 'lockdown');
   await waitUntilShown('the Lockdown', mainPhones, selectLockdown);
   const lockdown = selectLockdown(mainPhones[0]);
-  console.log(`${starts.length} starts are answered.`);
+  console.log(`${phones.size} apps are open.`);
 
   await mainPhones[0].store.dispatch((_dispatch, _getState, { backend }) =>
     retry(
