@@ -11,9 +11,8 @@ const FULL_SIZE = {
   staffCount: 150,
   classCount: 80,
   classSize: 30,
-  stepCount: 6,
-  // With 150 apps listening, the emulator stores about one write a second.
-  maxStepDelayMs: 90_000,
+  stepCount: 10,
+  maxStepDelayMs: 25_000,
 };
 const QUICK_SIZE = {
   schoolCount: 3,

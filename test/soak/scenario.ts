@@ -21,6 +21,7 @@ import { simulateStaffMember } from './staffSimulation';
 
 const TIMEOUT_MS = 10 * 60_000;
 const CLOCK_SKEWS_MS = [-600_000, 0, 600_000];
+const LISTENING_APP_COUNT = 10;
 const SMALL_SCHOOL_STAFF_COUNT = 20;
 
 async function seedSchool(district, index, staffCount) {
@@ -161,6 +162,8 @@ export async function runScenario(devServices, size, seed: string) {
     ({ state }) => selectOpenRollCalls(state).length > 0,
   );
 
+  // The emulator reruns every listener's query on each write, and cannot keep up with them all.
+  for (const { link } of mainPhones.slice(LISTENING_APP_COUNT)) link.stallListeners();
   const entries = await Promise.all(
     mainPhones.map(async (phone, index) => {
       const entered = await simulateStaffMember(

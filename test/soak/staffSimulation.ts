@@ -16,6 +16,7 @@ export async function simulateStaffMember(phone, event, random, { stepCount, max
   const studentsPerStep = Math.ceil(unmarkedStudents.length / (stepCount / 2));
 
   for (let step = 0; step < stepCount; step += 1) {
+    await delay(random.drawFraction() * maxStepDelayMs);
     const action = random.pickItem(ACTIONS);
     const text = `Step ${step}`;
     if (action === 'link') phone.setLinkMode(random.pickItem(LINK_MODES));
@@ -40,7 +41,6 @@ export async function simulateStaffMember(phone, event, random, { stepCount, max
       );
       if (student === rollCall.roster.at(-1)) await phone.store.dispatch(queueSubmission(rollCall));
     }
-    await delay(random.drawFraction() * maxStepDelayMs);
   }
   return entered;
 }

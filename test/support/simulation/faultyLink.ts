@@ -16,6 +16,7 @@ const UNAVAILABLE = { ':status': 200, 'content-type': 'application/grpc', 'grpc-
 /** One phone's connection, with faults on demand: gRPC for listeners, HTTP for writes and callables. */
 export class FaultyLink {
   private mode = 'up';
+  private areListenersStalled = false;
   private readonly modeChanges = new EventEmitter().setMaxListeners(0);
   private readonly listenStreams = new Set<http2.ServerHttp2Stream>();
   private readonly grpcProxy = http2
@@ -37,10 +38,16 @@ export class FaultyLink {
 
   setMode(mode: (typeof LINK_MODES)[number]) {
     this.mode = mode;
-    if (mode === 'dropped' || mode === 'hung') {
+    if (mode === 'dropped' || mode === 'hung' || this.areListenersStalled) {
       this.listenStreams.forEach((stream) => stream.destroy(new Error('Injected fault.')));
     }
     this.modeChanges.emit('change');
+  }
+
+  /** From now on no listener gets an answer, whatever the mode. Single requests still follow it. */
+  stallListeners() {
+    this.areListenersStalled = true;
+    this.setMode(this.mode);
   }
 
   close() {
@@ -62,7 +69,7 @@ export class FaultyLink {
   ) {
     stream.on('error', noop);
     const mode = await this.waitUntilReleased(false);
-    if (stream.destroyed || stream.closed) return;
+    if (stream.destroyed || stream.closed || this.areListenersStalled) return;
     if (mode === 'dropped') return stream.respond(UNAVAILABLE, { endStream: true });
 
     const session = http2.connect(getUrl(ports.firestore)).on('error', noop);

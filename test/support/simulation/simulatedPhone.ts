@@ -27,7 +27,7 @@ export class SimulatedPhone {
   private constructor(
     private readonly adminAuth,
     readonly account,
-    private readonly link: FaultyLink,
+    readonly link: FaultyLink,
     private readonly clockSkewMs: number,
   ) {}
 
