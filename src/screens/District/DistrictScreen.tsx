@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { Screen, ScreenScroll } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { MenuRow } from '../../components/MenuRow';
+import { DrillLogRow, ReadinessRow } from '../../components/PreparednessRows';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useDistrictName } from '../../hooks/useDistrictName';
 import { MenuSection, MenuSections } from './MenuSections';
-import { DrillLogRow, ReadinessRow } from './PreparednessRows';
 import { SchoolList } from './Schools/SchoolList';
 
 export function DistrictScreen(): ReactNode {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { subDays } from 'date-fns';
 import type { ReactNode } from 'react';
 import { SectionList } from 'react-native';
@@ -7,7 +6,8 @@ import { AppText } from '../../components/AppText';
 import { Screen, SCREEN_CONTENT } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { EmptyState, LoadingState } from '../../components/ListStates';
-import { MenuGroup, MenuRow } from '../../components/MenuRow';
+import { MenuGroup } from '../../components/MenuRow';
+import { DrillLogRow } from '../../components/PreparednessRows';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useAccount } from '../../hooks/useAccount';
 import { useServerTime } from '../../hooks/useClock';
@@ -20,7 +20,6 @@ import {
 import { EventRow } from './EventRow';
 
 export function EventsScreen(): ReactNode {
-  const navigation = useNavigation();
   const { role } = useAccount();
   const earliestTime = subDays(useServerTime(60_000), RECENT_DAYS).getTime();
   const activeEvents = useAppSelector(selectActiveEvents);
@@ -42,12 +41,7 @@ export function EventsScreen(): ReactNode {
         ListHeaderComponent={
           role === 'staff' ? null : (
             <MenuGroup>
-              <MenuRow
-                icon="calendar"
-                title="Drill log"
-                caption="The year’s drills and their reports"
-                onPress={() => navigation.navigate('DrillLog')}
-              />
+              <DrillLogRow />
             </MenuGroup>
           )
         }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { MenuRow } from '../../components/MenuRow';
+import { MenuRow } from './MenuRow';
 
 export function ReadinessRow(): ReactNode {
   const navigation = useNavigation();
