@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay, partition } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import { eventsCollection, type SafetyEvent } from '../../../domain/events/event';
 import { planPushes } from '../../../domain/notifications/pushPlan';
@@ -76,13 +76,21 @@ export async function deliverNotification(
   services: ServerServices,
   pending: PendingNotification,
   event: SafetyEvent,
+  seenAccountIds: readonly string[] = [],
 ): Promise<void> {
   const leaseRenewal = new AbortController();
   void renewLease(services, pending.id, leaseRenewal.signal);
   try {
     const audience = await loadAudience(services.db, event);
-    const results = await sendToUnsettledDevices(services.push, pending, event, audience);
-    if (hasMissedTeam(pending, event, results)) {
+    const [seenDevices, unseenDevices] = partition(audience.devices, ({ account_id }) =>
+      seenAccountIds.includes(account_id),
+    );
+    const unseenAudience = { ...audience, devices: unseenDevices };
+    const results = await sendToUnsettledDevices(services.push, pending, event, unseenAudience);
+    const hasTeamSeenAlarm = seenDevices.some(
+      (device) => device.is_responder && device.account_id !== pending.actor_id,
+    );
+    if (!hasTeamSeenAlarm && hasMissedTeam(pending, event, results)) {
       await services.db
         .createBatch()
         .update(eventsCollection, event.id, { audience: 'school' })
@@ -90,7 +98,7 @@ export async function deliverNotification(
       const remaining = { ...pending, settled_device_ids: results.map(({ device }) => device.id) };
       const widenedEvent = { ...event, audience: 'school' } as const;
       results.push(
-        ...(await sendToUnsettledDevices(services.push, remaining, widenedEvent, audience)),
+        ...(await sendToUnsettledDevices(services.push, remaining, widenedEvent, unseenAudience)),
       );
     }
     leaseRenewal.abort();

@@ -1,8 +1,7 @@
-import { delay, union } from 'es-toolkit';
+import { delay } from 'es-toolkit';
 import { eventsCollection, type SafetyEvent } from '../../../domain/events/event';
 import { NOTIFICATION_TTL_SECONDS } from '../../../domain/notifications/pushPlan';
 import { receiptsCollection } from '../../../domain/push/delivery';
-import { devicesCollection } from '../../../domain/push/device';
 import type { NoticeKind } from '../../../domain/push/pushGateway';
 import { isConflict } from '../core/conflicts';
 import type { Database } from '../core/database';
@@ -23,23 +22,13 @@ function isStale(pending: PendingNotification, event: SafetyEvent, now: number):
   return event.state !== 'active' && !KINDS_SENT_AFTER_END.includes(pending.kind);
 }
 
-/** Someone who has seen the alarm may be hiding by now, so a late attempt leaves their devices out. */
-async function settleSeenDevices(
-  db: Database,
-  pending: PendingNotification,
-): Promise<PendingNotification> {
-  if (pending.kind !== 'start') return pending;
-  const [receipts, devices] = await Promise.all([
-    db.find(receiptsCollection, { event_id: pending.event_id }),
-    db.find(devicesCollection, { school_id: pending.school_id }),
-  ]);
-  const seenIds = receipts
+/** Someone who has seen the alarm may be hiding by now, so a late attempt leaves them out. */
+async function findSeenAccountIds(db: Database, pending: PendingNotification): Promise<string[]> {
+  if (pending.kind !== 'start') return [];
+  const receipts = await db.find(receiptsCollection, { event_id: pending.event_id });
+  return receipts
     .filter(({ seen_at }) => seen_at >= pending.created_at)
     .map(({ account_id }) => account_id);
-  const seenDeviceIds = devices
-    .filter(({ account_id }) => seenIds.includes(account_id))
-    .map(({ id }) => id);
-  return { ...pending, settled_device_ids: union(pending.settled_device_ids, seenDeviceIds) };
 }
 
 /** Takes over notification `id` if its lease has expired. Returns true if it was found done. */
@@ -61,7 +50,9 @@ export async function resumeNotification(services: ServerServices, id: string): 
     if (isConflict(error)) return false;
     throw error;
   }
-  if (shouldSend) await deliverNotification(services, await settleSeenDevices(db, pending), event);
+  if (shouldSend) {
+    await deliverNotification(services, pending, event, await findSeenAccountIds(db, pending));
+  }
   return !shouldSend;
 }
 

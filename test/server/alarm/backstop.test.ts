@@ -103,3 +103,24 @@ test('an Assistance goes to everyone when the team’s only token is dead', asyn
 
   expect(server.getPushes(colleague)).toMatchObject([{ sound: 'alarm_assistance' }]);
 });
+
+test('a resumed Assistance still goes to everyone after only its starter has seen it', async () => {
+  const server = await createTestServer();
+  const { district, school, teacher, colleague } = await createTestSchool(server.db);
+  const [device] = await district.addDevices([
+    await district.addAccount(school, { is_responder: true }),
+  ]);
+  vi.spyOn(server.services.push, 'send')
+    .mockRejectedValueOnce(new Error('Instance crashed.'))
+    .mockResolvedValueOnce([{ device, status: 'unregistered' }]);
+  const { event_id } = await completeStart(server, teacher, { type: 'assistance' });
+  const seen_at = server.services.getTime();
+  await district.addDocuments(receiptsCollection, [
+    { ...teacher, event_id, account_id: teacher.id, seen_at },
+  ]);
+  server.advanceTime(LEASE_MS);
+
+  await watchNotification(server.services, `start_${event_id}_1`);
+
+  expect(server.getPushes(colleague)).toMatchObject([{ sound: 'alarm_assistance' }]);
+});
